@@ -1,0 +1,61 @@
+/** Every way in which the API refuses a call: the stable code, its HTTP status and its title. */
+export const PROBLEMS = {
+  invalid: [400, 'The request is not valid'],
+  wrong_code: [400, 'The sign-in code is wrong or has expired'],
+  unauthorized: [401, 'Sign in first'],
+  wrong_login: [401, 'The login or password is wrong'],
+  forbidden: [403, 'This account may not do that'],
+  profile_required: [403, 'Create a profile first'],
+  not_found: [404, 'No such record'],
+  unknown_code: [404, 'Unknown code'],
+  already_member: [409, 'This account already has a profile'],
+  already_exists: [409, 'A record with that value already exists'],
+  already_claimed: [409, 'Already claimed'],
+  already_paid: [409, 'The bill is already paid'],
+  already_voided: [409, 'The bill is already voided'],
+  already_corrected: [409, 'The bill already has a corrected copy'],
+  already_booked: [409, 'You already hold this booking'],
+  already_checked_in: [409, 'The booking is already checked in'],
+  bill_voided: [409, 'The bill was voided'],
+  bill_not_paid: [409, 'The bill is not paid'],
+  booking_closed: [409, 'The booking is cancelled, missed or over'],
+  claim_places_taken: [409, 'Every place on this bill is taken'],
+  room_taken: [409, 'The room is not free for that time'],
+  slot_taken: [409, 'That time is no longer free'],
+  total_changed: [409, 'The total has changed, so nothing was charged'],
+  claim_period_ended: [410, 'Claim period ended'],
+  token_expired: [410, 'The card code has expired'],
+  too_large: [413, 'The request is too large'],
+  cash_too_little: [422, 'The cash received is less than the cash due'],
+  coupon_not_valid: [422, 'The coupon cannot be used on this bill'],
+  idempotency_mismatch: [422, 'This idempotency key was used for another request'],
+  no_booking: [422, 'The member has no booking to check in here'],
+  no_price: [422, 'The price table does not cover part of the stay'],
+  not_enough_points: [422, 'The balance is too low'],
+  outside_hours: [422, 'The stay does not fit the opening hours'],
+  points_exceed_total: [422, 'The points are more than the total'],
+  spend_not_allowed: [422, 'Scan a current card before spending points'],
+  too_late: [422, 'It is too late for this booking'],
+  too_many_bookings: [422, 'A member can hold at most 3 future bookings'],
+  too_many_members: [422, 'The bill lists more members than guests'],
+  too_many_requests: [429, 'Too many tries; wait and try again'],
+  server_error: [500, 'The server failed'],
+  unavailable: [503, 'The service is unavailable; try again'],
+  mail_unavailable: [503, 'The sign-in code could not be mailed; try again'],
+} as const satisfies Record<string, readonly [status: number, title: string]>;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+
+/** Why a `token_expired` or `coupon_not_valid` refusal was given. */
+export const REFUSAL_REASONS = [
+  'replaced',
+  'too_old',
+  'not_started',
+  'expired',
+  'other_branch',
+  'used',
+  'rank_too_low',
+  'withdrawn',
+] as const;
+
+export type RefusalReason = (typeof REFUSAL_REASONS)[number];
