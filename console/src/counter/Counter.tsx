@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { AccountControls } from '../components/AccountControls';
+
+export function Counter(): ReactNode {
+  return <AccountControls />;
+}
