@@ -1,0 +1,58 @@
+import type { BillInput } from './contract/counter';
+import { BILL } from './limits';
+import { invalid } from './refusal';
+import type { TimedStay } from './room-charge';
+import { sumOf } from './sum';
+import { HOUR_MS, type Instant } from './time';
+
+/** Guests who come and go together. Without an end, the clock runs. */
+export interface Stay {
+  guests: number;
+  startedAt: Instant;
+  endedAt: Instant | null;
+}
+
+/** The main stay, then those of guests who came late or left early. */
+export type Stays = [main: Stay, ...others: Stay[]];
+
+export function guestsOf(stays: readonly Stay[]): number {
+  return sumOf(stays, (stay) => stay.guests);
+}
+
+/** Stops the clock. Guests without an end of their own leave with the main party. */
+export function endStays([main, ...others]: Stays, now: Instant): [TimedStay, ...TimedStay[]] {
+  const endOf = (stay: Stay): TimedStay => {
+    const endedAt = stay.endedAt ?? main.endedAt ?? now;
+    return { ...stay, endedAt: Math.max(stay.startedAt, endedAt) };
+  };
+  return [endOf(main), ...others.map(endOf)];
+}
+
+function checkStay(stay: Stay, lastEnd: Instant, fieldPrefix: string): void {
+  const endedAt = stay.endedAt ?? lastEnd;
+  if (stay.endedAt !== null && endedAt < stay.startedAt) {
+    throw invalid(`${fieldPrefix}endedAt`, 'must not come before the start');
+  }
+  if (endedAt - stay.startedAt > BILL.maxStayHours * HOUR_MS) {
+    throw invalid(`${fieldPrefix}startedAt`, `a stay can last at most ${BILL.maxStayHours} hours`);
+  }
+}
+
+/** The stays after an edit at the till. What the edit leaves out stays as it was. */
+export function editStays(stays: Stays, edit: Partial<BillInput>, now: Instant): Stays {
+  const { guests, startedAt, endedAt, otherStays } = edit;
+  if ([guests, startedAt, endedAt, otherStays].every((field) => field === undefined)) return stays;
+  const [before, ...othersBefore] = stays;
+  const main = {
+    guests: guests ?? before.guests,
+    startedAt: startedAt ?? before.startedAt,
+    endedAt: endedAt === undefined ? before.endedAt : endedAt,
+  };
+  const others = otherStays?.map((stay) => ({ ...stay, endedAt: stay.endedAt ?? null })) ?? othersBefore;
+  checkStay(main, now, '');
+  others.forEach((stay, index) => checkStay(stay, main.endedAt ?? now, `otherStays.${index}.`));
+  if (guestsOf([main, ...others]) > BILL.maxGuests) {
+    throw invalid('guests', `a bill can have at most ${BILL.maxGuests} guests`);
+  }
+  return [main, ...others];
+}
