@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+
+export interface SecurityOptions {
+  /** Over plain http, as on loopback or a local network, nothing may push the browser to https. */
+  https: boolean;
+  sentryDsn?: string;
+}
+
+const SELF = "'self'";
+
+export function addSecurityHeaders(app: FastifyInstance, { https, sentryDsn }: SecurityOptions): void {
+  const setHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [SELF],
+        // The QR decoder is WebAssembly.
+        scriptSrc: [SELF, "'wasm-unsafe-eval'"],
+        // react-native-web and MUI write their styles at run time.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        // Menu photos may be on any https host.
+        imgSrc: [SELF, 'data:', 'blob:', 'https:'],
+        fontSrc: [SELF, 'data:'],
+        connectSrc: [SELF, ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
+        objectSrc: ["'none'"],
+        baseUri: [SELF],
+        formAction: [SELF],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: https && { includeSubDomains: false },
+    crossOriginOpenerPolicy: https,
+    // The Expo dev server's page shows this server's menu pictures.
+    crossOriginResourcePolicy: { policy: 'same-site' },
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
+}
