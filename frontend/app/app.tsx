@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toast } from '@/components/Toast';
+import { useIsSignedIn, useSession } from '@/store/session';
+import { colors, paperTheme } from '@/styles/theme';
+import { watchConnection } from '@/utils/watch-connection';
+import { keepWebAppCurrent } from '@/utils/web-app';
+import { deferredScreens } from './navigation/deferred-screen';
+import { linking } from './navigation/linking';
+import { navigationRef } from './navigation/navigation-ref';
+import { RootNavigator } from './navigation/navigators';
+
+/** On a weak signal the card gets the line to itself for this long. */
+const BACKGROUND_WORK_DELAY_MS = 2000;
+
+const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.brandText, background: colors.page },
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+function BackgroundWork(): ReactElement | null {
+  const { module } = deferredScreens.useModule(false);
+  const isSignedIn = useIsSignedIn();
+  useEffect(() => watchConnection(), []);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => void deferredScreens.load().then(keepWebAppCurrent),
+      BACKGROUND_WORK_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  return module && isSignedIn ? <module.VisitServices /> : null;
+}
+
+export function App(): ReactElement | null {
+  const { t } = useTranslation();
+  if (!useSession((state) => state.isRestored)) return null;
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style="dark" />
+        <NavigationContainer
+          ref={navigationRef}
+          theme={navigationTheme}
+          linking={linking}
+          documentTitle={{
+            formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' | '),
+          }}
+          onReady={SplashScreen.hide}
+        >
+          <RootNavigator />
+          <BackgroundWork />
+        </NavigationContainer>
+        <Toast />
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,17 @@
+import { NewProfileScreen } from '../sign-in/new-profile';
+import { SignInCodeScreen } from '../sign-in/sign-in-code';
+import { WelcomeScreen } from '../sign-in/welcome';
+import { visitScreens } from './visit-screens';
+
+export { VisitServices } from './visit-screens';
+
+/**
+ * Every screen but the card, as one download. Metro loads what two downloads share up front,
+ * so splitting this further would make the card wait for it.
+ */
+export const screens = {
+  Welcome: WelcomeScreen,
+  SignInCode: SignInCodeScreen,
+  NewProfile: NewProfileScreen,
+  ...visitScreens,
+};

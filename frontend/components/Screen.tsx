@@ -1,0 +1,77 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, MAX_CONTENT_WIDTH, spacing } from '@/styles/theme';
+import { useAction } from '@/utils/use-action';
+import { usePageTitle } from '@/utils/use-page-title';
+import { Header, type HeaderProps } from './Header';
+import { OfflineBanner } from './OfflineBanner';
+
+interface ScreenProps extends HeaderProps {
+  /** Replaces the standard header, and holds the screen's level 1 heading. */
+  header?: ReactNode;
+  /** False for a screen that brings its own list. It then gets no padding either. */
+  scroll?: boolean;
+  /** Pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+  /** Pinned above the home bar and the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, offline banner, scrolling and the keyboard. */
+export function Screen({
+  header,
+  scroll = true,
+  onRefresh,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  usePageTitle(headerProps.title);
+  const refresh = useAction(async () => onRefresh?.());
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+      <View style={[styles.top, { paddingTop: insets.top }]}>
+        <View style={styles.column}>{header ?? <Header {...headerProps} />}</View>
+      </View>
+      <OfflineBanner />
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.run} colors={[colors.brand]} />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.column, styles.fill]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={styles.bottom}>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
+        </View>
+      ) : null}
+      {!isAboveTabBar && <View style={[{ height: insets.bottom }, footer ? styles.white : null]} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  top: { borderBottomWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  fill: { flex: 1 },
+  bottom: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  white: { backgroundColor: colors.card },
+});

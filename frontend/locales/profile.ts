@@ -1,0 +1,36 @@
+import { defineMessages } from './define';
+
+export const profile = defineMessages({
+  ja: {
+    email: 'メールアドレス',
+    emailHint: '確認済みです。',
+    displayName: '表示名',
+    displayNameHint: 'お会計の際、スタッフに表示されます。ニックネームでもかまいません。',
+    displayNameMissing: '表示名を入力してください。',
+    displayNameTooLong: '{{max}}文字以内で入力してください。',
+    phone: '電話番号',
+    phoneHint: '例：090-1234-5678',
+    phoneInvalid: '日本国内の電話番号を入力してください（例：090-1234-5678）。',
+    birthDate: '生年月日',
+    birthDateHint: '例：1990/4/1 または 19900401',
+    birthDateInvalid: '実在する日付を、西暦の年・月・日の順に入力してください（例：1990/4/1）。',
+    birthDateOutOfRange: '1900年から今日までの日付を入力してください。',
+    saving: '保存しています…',
+  },
+  en: {
+    email: 'Email address',
+    emailHint: 'Verified.',
+    displayName: 'Display name',
+    displayNameHint: 'Staff see this when you pay. A nickname is fine.',
+    displayNameMissing: 'Enter a display name.',
+    displayNameTooLong: 'Use at most {{max}} characters.',
+    phone: 'Phone number',
+    phoneHint: 'For example 090-1234-5678',
+    phoneInvalid: 'Enter a Japanese phone number, such as 090-1234-5678.',
+    birthDate: 'Birth date',
+    birthDateHint: 'Year first: 1990/4/1 or 19900401',
+    birthDateInvalid: 'Enter a real date with the year first, such as 1990/4/1.',
+    birthDateOutOfRange: 'Enter a date between 1900 and today.',
+    saving: 'Saving…',
+  },
+});

@@ -1,0 +1,2 @@
+/** The text of branches, bookings and the account. */
+export const visitSubjects = {};

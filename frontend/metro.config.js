@@ -1,0 +1,18 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const resolveByDefault = config.resolver.resolveRequest;
+const iconSubset = process.env.WEB_ICON_SUBSET;
+
+function replacementFor(name) {
+  // Paper's default icon set is a 1.3 MB font. The app draws every icon from Ionicons.
+  if (/vector-icons\/MaterialCommunityIcons$/.test(name)) return '@expo/vector-icons/Ionicons';
+  const iconFile = /\/Ionicons\.(ttf|json)$/.exec(name)?.[0];
+  return iconFile && iconSubset ? iconSubset + iconFile : name;
+}
+
+config.resolver.assetExts.push('woff2', 'wasm');
+config.resolver.resolveRequest = (context, name, platform) =>
+  resolveByDefault(context, replacementFor(name), platform);
+
+module.exports = config;
