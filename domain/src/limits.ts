@@ -33,6 +33,8 @@ export const BILL = {
   maxGuests: 100,
   maxOtherStays: 20,
   maxItems: 200,
+  maxItemNameLength: 60,
+  maxReasonLength: 200,
   maxQuantity: 999,
   maxPriceYen: 1_000_000,
   maxTotalYen: 100_000_000,

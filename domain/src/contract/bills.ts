@@ -4,7 +4,7 @@ import { DAY_TYPES, PRICE_UNITS, TENDERS } from '../vocabulary';
 import { DateTime, IsoDate, PriceYen, RankId, text, TimeOfDay } from './fields';
 
 export const BillItem = z.object({
-  name: text(60),
+  name: text(BILL.maxItemNameLength),
   priceYen: PriceYen,
   quantity: z.int().min(1).max(BILL.maxQuantity),
 });

@@ -70,7 +70,7 @@ export const TimeOfDay = z.iso.time({ precision: -1 });
 export const Yen = z.int().min(0).max(BILL.maxTotalYen);
 export const PriceYen = z.int().min(0).max(BILL.maxPriceYen);
 export const RankId = z.enum(RANK_IDS);
-export const Reason = text(200);
+export const Reason = text(BILL.maxReasonLength);
 
 /** The id of a branch or a coupon, chosen by the back office. */
 export const Slug = z
