@@ -13,3 +13,7 @@ export const useSession = create<Session>()(persist(() => SIGNED_OUT, { name: 'c
 
 // Signing out in one tab signs out the till's other tabs.
 addEventListener('storage', () => void useSession.persist.rehydrate());
+
+export function useIsManager(): boolean {
+  return useSession((session) => session.staff?.role === 'manager');
+}
