@@ -1,5 +1,5 @@
 import type { BranchRecord } from './branch';
-import { businessDay, openDayAt, staysOpen } from './business-day';
+import { businessDateAt, businessDay, openDayAt, staysOpen } from './business-day';
 import type { OpeningHours, Room } from './contract/branches';
 import { BOOKING } from './limits';
 import { invalid, Refusal } from './refusal';
@@ -18,6 +18,7 @@ import type { BookingStatus } from './vocabulary';
 
 const STEP_MS = BOOKING.stepMinutes * MINUTE_MS;
 const ALTERNATIVES = 6;
+const EARLY_ARRIVAL_MS = 120 * MINUTE_MS;
 /** The earliest hours that local ordinances set for minors run from 18:00 to 05:00. */
 const EVENING = { from: '18:00', untilMinute: 5 * 60 };
 
@@ -104,6 +105,14 @@ export function noShowAt(startAt: Instant): Instant {
 
 export function statusAt(booking: { status: BookingStatus; startAt: Instant }, now: Instant): BookingStatus {
   return isAwaited(booking.status) && now >= noShowAt(booking.startAt) ? 'noShow' : booking.status;
+}
+
+/** Whether a party may check in now: on the booking's business day, or shortly before a start that follows one. */
+export function isDue(hours: readonly OpeningHours[], startAt: Instant, now: Instant): boolean {
+  return (
+    businessDateAt(hours, startAt) === businessDateAt(hours, now) ||
+    Math.abs(startAt - now) <= EARLY_ARRIVAL_MS
+  );
 }
 
 /** The last moment to change or cancel; that very moment is still in time. */

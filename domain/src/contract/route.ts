@@ -17,6 +17,8 @@ export interface Route {
   response?: z.ZodType;
   status?: 201 | 202;
   idempotencyKey?: 'optional' | 'required';
+  /** For the few routes that take more than the server's usual limit. */
+  bodyLimitBytes?: number;
   refusals?: readonly ProblemCode[];
 }
 

@@ -1,0 +1,70 @@
+import type { Bill } from '@karaoke/domain/contract';
+import type { Transaction } from '../db/database';
+import type { Handlers } from '../http/call';
+import type { Once } from '../http/idempotency';
+import { checkIn, checkInByCode } from './check-in';
+import { claimOnce } from './claims';
+import { summariseDay } from './day-summary';
+import { checkOut, discardBill, editBill, openBill, setDiscount } from './editing';
+import { findPaidBills, showFloor } from './lists';
+import { payBill } from './payment';
+import type { Till } from './records';
+import { removeCoupon, removeMember, scanOnto } from './scans';
+import { showBill } from './view';
+import { correctBill, raisePlaces, voidBill } from './voids';
+
+type TillCall = Till & { once: Once };
+
+function writeOnce(call: TillCall, run: (tx: Transaction) => Promise<Bill>): Promise<Bill> {
+  return call.once({ run, remember: ({ id }) => ({ id }), recall: ({ id }) => showBill(call.db, call, id) });
+}
+
+/** Opens a bill and answers with it. */
+function create(call: TillCall, open: (tx: Transaction) => Promise<{ id: string }>): Promise<Bill> {
+  return writeOnce(call, async (tx) => showBill(tx, call, (await open(tx)).id));
+}
+
+/** Changes the bill in the path and answers with it. */
+function change<Body>(
+  call: TillCall & { params: { id: string } },
+  operation: (tx: Transaction, till: Till, billId: string, body: Body) => Promise<void>,
+  body: Body,
+): Promise<Bill> {
+  return writeOnce(call, async (tx) => {
+    await operation(tx, call, call.params.id, body);
+    return showBill(tx, call, call.params.id);
+  });
+}
+
+export const billHandlers = {
+  'POST /claims': claimOnce,
+
+  'GET /counter/floor': showFloor,
+  'GET /counter/summary': (call) => summariseDay(call, call.query.date),
+  'GET /counter/bills': (call) => findPaidBills(call, call.query),
+  'GET /counter/bills/:id': (call) => showBill(call.db, call, call.params.id),
+
+  'POST /counter/check-ins': (call) => create(call, (tx) => checkInByCode(tx, call, call.body.code)),
+  'POST /counter/bills': (call) => {
+    const { bookingId, ...input } = call.body;
+    return create(call, (tx) =>
+      bookingId ? checkIn(tx, call, bookingId, input) : openBill(tx, call, input),
+    );
+  },
+  'PATCH /counter/bills/:id': (call) => change(call, editBill, call.body),
+  'DELETE /counter/bills/:id': (call) => call.db.transaction((tx) => discardBill(tx, call, call.params.id)),
+  'POST /counter/bills/:id/check-out': (call) => change(call, checkOut, undefined),
+  'PUT /counter/bills/:id/discount': (call) => change(call, setDiscount, call.body),
+
+  'POST /counter/bills/:id/scans': (call) =>
+    call.db.transaction((tx) => scanOnto(tx, call, call.params.id, call.body.code)),
+  'DELETE /counter/bills/:id/members/:memberNo': (call) => change(call, removeMember, call.params.memberNo),
+  'DELETE /counter/bills/:id/coupon': (call) => change(call, removeCoupon, undefined),
+
+  'POST /counter/bills/:id/payment': (call) =>
+    writeOnce(call, (tx) => payBill(tx, call, call.params.id, call.body)),
+  'POST /counter/bills/:id/void': (call) => change(call, voidBill, call.body.reason),
+  'POST /counter/bills/:id/correction': (call) =>
+    create(call, (tx) => correctBill(tx, call, call.params.id, call.body.reason)),
+  'PUT /counter/bills/:id/places': (call) => change(call, raisePlaces, call.body),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,29 @@
+import type { Instant } from '@karaoke/domain/time';
+import { type Param, sql } from 'drizzle-orm';
+import { customType, type PgCustomColumnBuilder, type ConvertCustomConfig } from 'drizzle-orm/pg-core';
+
+// Drizzle hands a prepared statement's nulls to `toDriver` too.
+function toTimestamp(at: Instant | null): string | null {
+  return at === null ? null : new Date(at).toISOString();
+}
+
+export const instant = customType<{ data: Instant; driverData: string | null }>({
+  dataType: () => 'timestamp with time zone',
+  toDriver: toTimestamp,
+  fromDriver: (text) => Date.parse(String(text)),
+});
+
+/** An instant to compare a column with in a prepared statement, where drizzle does not know the type. */
+export function timestamp(at: Instant): Param {
+  return sql.param(at, { mapToDriverValue: toTimestamp });
+}
+
+/** Like drizzle's `jsonb`, but null stays SQL's null. */
+export function json<T>(): PgCustomColumnBuilder<
+  ConvertCustomConfig<'', { data: T; driverData: string | null }>
+> {
+  return customType<{ data: T; driverData: string | null }>({
+    dataType: () => 'jsonb',
+    toDriver: (value) => (value === null ? null : JSON.stringify(value)),
+  })();
+}

@@ -1,0 +1,23 @@
+import { clearOldSignInStates } from './auth/codes';
+import { clearUnfinishedSignUps } from './auth/sessions';
+import { settleAllNoShows } from './bookings/holds';
+import { clearOldTokens } from './cards/tokens';
+import { clearOldIdempotencyRecords } from './http/idempotency';
+import { expireDuePoints } from './points/expiry';
+import type { Services } from './services';
+import { clearOldStaffSessions } from './staff/sessions';
+
+const JOBS = [
+  settleAllNoShows,
+  expireDuePoints,
+  clearOldTokens,
+  clearOldIdempotencyRecords,
+  clearOldSignInStates,
+  clearUnfinishedSignUps,
+  clearOldStaffSessions,
+];
+
+/** Housekeeping. Safe in any number of processes at once, and no answer of the API waits for it. */
+export async function runScheduledWork({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {
+  for (const job of JOBS) await job(db, now());
+}
