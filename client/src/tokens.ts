@@ -26,6 +26,13 @@ export const colors = {
   qrInk: '#000000',
 } as const;
 
+export const rankColors = {
+  regular: { ink: colors.brandText, ground: colors.tint },
+  silver: { ink: '#455A64', ground: '#E3E8EB' },
+  gold: { ink: '#6B4E00', ground: '#FFE082' },
+  platinum: { ink: colors.onDark, ground: '#37334D' },
+} as const;
+
 export const radii = { input: 8, card: 12, tile: 18, pill: 20, sheet: 24 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
