@@ -31,8 +31,6 @@ export function addSecurityHeaders(app: FastifyInstance, { https, sentryDsn }: S
     },
     strictTransportSecurity: https && { includeSubDomains: false },
     crossOriginOpenerPolicy: https,
-    // The Expo dev server's page shows this server's menu pictures.
-    crossOriginResourcePolicy: { policy: 'same-site' },
     originAgentCluster: false,
     xDnsPrefetchControl: false,
     xDownloadOptions: false,
