@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toast } from '@/components/Toast';
+import { refreshCached } from '@/store/cache';
+import { useConnection } from '@/store/connection';
 import { useIsSignedIn, useSession } from '@/store/session';
 import { colors, paperTheme } from '@/styles/theme';
 import { watchConnection } from '@/utils/watch-connection';
@@ -28,7 +30,12 @@ void SplashScreen.preventAutoHideAsync();
 function BackgroundWork(): ReactElement | null {
   const { module } = deferredScreens.useModule(false);
   const isSignedIn = useIsSignedIn();
+  const isReachable = useConnection(({ isOffline, isForeground }) => isForeground && !isOffline);
   useEffect(() => watchConnection(), []);
+  useEffect(() => {
+    // Keeps the saved code recent, so that the card works in a basement even if it was never opened.
+    if (isSignedIn && isReachable) void refreshCached('POST /me/card-token');
+  }, [isSignedIn, isReachable]);
   useEffect(() => {
     const timer = setTimeout(
       () => void deferredScreens.load().then(keepWebAppCurrent),

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, type Tone, tones } from '@/styles/theme';
+import { colors, type Palette, radii, type Tone, tones } from '@/styles/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -24,16 +24,23 @@ export function Icon({ name, size = 20, color = colors.text }: IconProps): React
 interface IconBadgeProps {
   name: IconName;
   tone?: Tone;
+  palette?: Palette;
   size?: number;
   round?: boolean;
 }
 
 /** An icon on a tinted rounded square or circle. */
-export function IconBadge({ name, tone = 'brand', size = 40, round }: IconBadgeProps): ReactElement {
+export function IconBadge({
+  name,
+  tone = 'brand',
+  palette = tones[tone],
+  size = 40,
+  round,
+}: IconBadgeProps): ReactElement {
   const shape = { width: size, height: size, borderRadius: round ? size / 2 : radii.card };
   return (
-    <View style={[styles.centre, shape, { backgroundColor: tones[tone].ground }]}>
-      <Icon name={name} size={Math.round(size * 0.52)} color={tones[tone].ink} />
+    <View style={[styles.centre, shape, { backgroundColor: palette.ground }]}>
+      <Icon name={name} size={Math.round(size * 0.52)} color={palette.ink} />
     </View>
   );
 }

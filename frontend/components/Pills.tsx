@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, MIN_TOUCH_SIZE, radii, spacing, type Tone, tones } from '@/styles/theme';
+import { colors, MIN_TOUCH_SIZE, type Palette, radii, spacing, type Tone, tones } from '@/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -73,16 +73,20 @@ export function PillTabs<Value extends string | number>({
   );
 }
 
+interface StatusPillProps {
+  label: string;
+  tone?: Tone;
+  palette?: Palette;
+  icon?: IconName;
+}
+
 export function StatusPill({
   label,
   tone = 'brand',
+  palette = tones[tone],
   icon,
-}: {
-  label: string;
-  tone?: Tone;
-  icon?: IconName;
-}): ReactElement {
-  const { ink, ground } = tones[tone];
+}: StatusPillProps): ReactElement {
+  const { ink, ground } = palette;
   return (
     <View style={[styles.status, { backgroundColor: ground }]}>
       {icon && <Icon name={icon} size={14} color={ink} />}

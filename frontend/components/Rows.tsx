@@ -64,7 +64,24 @@ export function InfoRow({
   );
 }
 
+/** A label with its figure at the far end, or below it when they do not fit. */
+export function FigureRow({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible style={styles.figureRow}>
+      <Text muted>{label}</Text>
+      <Text variant="section">{value}</Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  figureRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   words: { flex: 1 },
 });

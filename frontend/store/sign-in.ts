@@ -2,7 +2,7 @@ import type { Member } from '@karaoke/domain/contract';
 import { SIGN_IN } from '@karaoke/domain/limits';
 import { type Instant, MINUTE_MS, SECOND_MS } from '@karaoke/domain/time';
 import { api } from '@/utils/api';
-import { refreshCached, setCached } from './cache';
+import { setCached } from './cache';
 import { serverNow } from './clock';
 import { currentLanguage } from './language';
 import { createSavedStore } from './saved-store';
@@ -53,10 +53,6 @@ export async function verifyCode(email: string, code: string): Promise<void> {
 /** Without a member, the session leads to the profile form. */
 export async function enter(login: Omit<Session, 'hasProfile'>, member: Member | null): Promise<void> {
   const saving = startSession({ ...login, hasProfile: member !== null });
-  if (member) {
-    setCached('GET /me', member);
-    // Fetched now, so that the card works in a basement even if it was never opened.
-    void refreshCached('POST /me/card-token');
-  }
+  if (member) setCached('GET /me', member);
   await saving;
 }

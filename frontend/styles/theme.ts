@@ -1,9 +1,18 @@
 import { colors, fontSizes, radii } from '@karaoke/client/tokens';
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin knows the light theme only by this name; any other would bundle all of Paper.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { BROWSER_TEXT_SCALE } from './text-scale';
 
-export { colors, fontSizes, MIN_TOUCH_SIZE, radii, shadows, spacing } from '@karaoke/client/tokens';
+export {
+  colors,
+  fontSizes,
+  MIN_TOUCH_SIZE,
+  radii,
+  rankColors,
+  shadows,
+  spacing,
+} from '@karaoke/client/tokens';
 
 /** On a tablet or a desktop browser the app keeps to a phone-like column. */
 export const MAX_CONTENT_WIDTH = 560;
@@ -29,6 +38,7 @@ export const typography = StyleSheet.create({
   title: type(fontSizes.title, '700', 1.3),
   heading: type(fontSizes.heading, '700', 1.3),
   figure: type(fontSizes.figure, '800', 1.2),
+  hero: type(fontSizes.title * 2, '800', 1.2),
   code: {
     ...type(fontSizes.section, '700'),
     fontFamily: Platform.select({ ios: 'Menlo', android: 'monospace', default: 'ui-monospace, monospace' }),
@@ -46,12 +56,17 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+export interface Palette {
+  ink: string;
+  ground: string;
+}
+
+export const paperTheme: typeof DefaultTheme = {
+  ...DefaultTheme,
   roundness: radii.input,
   fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.brand,
     onPrimary: colors.onBrand,
     primaryContainer: colors.tint,

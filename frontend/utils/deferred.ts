@@ -22,7 +22,7 @@ export function defer<Module>(importModule: () => Promise<Module>): Deferred<Mod
     if (useProgress.getState().module) return;
     useProgress.setState(
       await importModule().then(
-        (module) => ({ module }),
+        (module) => ({ module, hasFailed: false }),
         (error: unknown) => {
           reportCrash(error);
           return { hasFailed: true };

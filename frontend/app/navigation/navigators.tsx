@@ -5,6 +5,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { TabBar } from '@/components/TabBar';
 import { useSession } from '@/store/session';
 import { takeClaimLink, useSignIn } from '@/store/sign-in';
+import { MemberCardScreen } from '../member-card';
 import { DeferredScreen } from './deferred-screen';
 import {
   MEMBER_PATHS,
@@ -37,7 +38,7 @@ function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       {(Object.keys(TAB_PATHS) as TabName[]).map((name) => (
-        <Tab.Screen key={name} name={name} component={DeferredScreen} />
+        <Tab.Screen key={name} name={name} component={name === 'Card' ? MemberCardScreen : DeferredScreen} />
       ))}
     </Tab.Navigator>
   );

@@ -1,3 +1,9 @@
+import { CouponDetailScreen } from '../coupon-detail';
+import { CouponsScreen } from '../coupons';
+import { HomeScreen } from '../home';
+import { PointsHistoryScreen } from '../points-history';
+import { RankScreen } from '../rank';
+import { ScanBillScreen } from '../scan-bill';
 import { NewProfileScreen } from '../sign-in/new-profile';
 import { SignInCodeScreen } from '../sign-in/sign-in-code';
 import { WelcomeScreen } from '../sign-in/welcome';
@@ -13,5 +19,11 @@ export const screens = {
   Welcome: WelcomeScreen,
   SignInCode: SignInCodeScreen,
   NewProfile: NewProfileScreen,
+  Home: HomeScreen,
+  Coupons: CouponsScreen,
+  CouponDetail: CouponDetailScreen,
+  ScanBill: ScanBillScreen,
+  PointsHistory: PointsHistoryScreen,
+  Rank: RankScreen,
   ...visitScreens,
 };

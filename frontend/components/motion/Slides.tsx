@@ -1,0 +1,45 @@
+import { type ReactElement, type Ref } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+
+const SWIPE_THRESHOLD = 10;
+
+interface SlidesProps<Item> {
+  items: Item[];
+  width: number;
+  height: number;
+  renderItem: (item: Item) => ReactElement;
+  onSettle: (index: number) => void;
+  ref: Ref<CarouselRef>;
+}
+
+/** Leaves vertical drags to the page. */
+function sidewaysOnly(gesture: CarouselPanGesture): void {
+  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
+  gesture.config.touchAction = 'pan-y';
+}
+
+export function Slides<Item>({
+  items,
+  width,
+  height,
+  renderItem,
+  onSettle,
+  ref,
+}: SlidesProps<Item>): ReactElement {
+  return (
+    <GestureHandlerRootView style={{ width, height }}>
+      <Carousel
+        ref={ref}
+        testID="carousel"
+        data={items}
+        loop={false}
+        itemSize={width}
+        renderItem={({ item }) => renderItem(item)}
+        onConfigurePanGesture={sidewaysOnly}
+        onSnapToItem={onSettle}
+        style={{ width, height }}
+      />
+    </GestureHandlerRootView>
+  );
+}

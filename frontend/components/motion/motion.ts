@@ -1,0 +1,2 @@
+export { Celebration } from './Celebration';
+export { Slides } from './Slides';

@@ -1,0 +1,27 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
+import { brighten } from './brightness';
+
+const WAKE_TAG = 'scannable-screen';
+
+let changes: Promise<unknown> = Promise.resolve();
+
+/** One change at a time: a quick leave and return must not take full brightness for the member's own level. */
+function inTurn<Result>(change: () => Promise<Result> | undefined): Promise<Result | undefined> {
+  const done = changes.then(change).catch(() => undefined);
+  changes = done;
+  return done;
+}
+
+/** Full brightness and no sleep while a code is held up to a reader. */
+export function useScannableScreen(isShown: boolean): void {
+  useEffect(() => {
+    if (!isShown) return undefined;
+    const brightened = inTurn(brighten);
+    void inTurn(() => activateKeepAwakeAsync(WAKE_TAG));
+    return () => {
+      void inTurn(async () => (await brightened)?.());
+      void inTurn(() => deactivateKeepAwake(WAKE_TAG));
+    };
+  }, [isShown]);
+}
