@@ -65,7 +65,7 @@ export function changeFor(bill: StaysOfBill, rows: StayRow[]): BillChange {
   const change = { ...main, otherStays: stays.filter((stay) => stay !== main) };
   if (!main || !bill.plannedEndAt || main.startedAt === bill.stays[0]?.startedAt) return change;
   // The plan counts from the start, and the party was promised its end.
-  const plannedMinutes = Math.round((Date.parse(bill.plannedEndAt) - Date.parse(main.startedAt)) / MINUTE_MS);
+  const plannedMinutes = Math.floor((Date.parse(bill.plannedEndAt) - Date.parse(main.startedAt)) / MINUTE_MS);
   return { ...change, plannedMinutes: Math.max(1, plannedMinutes) };
 }
 

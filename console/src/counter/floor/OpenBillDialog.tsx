@@ -31,7 +31,6 @@ export function OpenBillDialog({ rooms, roomId = ANY_ROOM, onClose }: Props): Re
   const idempotencyKey = useIdempotencyKey();
   const { control, handleSubmit } = useForm({
     defaultValues: { guests: '2', minutes: String(BILL.defaultPlannedMinutes), room: roomId },
-    shouldUnregister: true,
   });
   const [guests, room] = useWatch({ control, name: ['guests', 'room'] });
   const capacity = rooms.find(({ name }) => name === room)?.capacity ?? Infinity;

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { api, newIdempotencyKey } from '../../api';
 import { reloadBill, showBill } from '../queries';
+import { clearVerdict, useVerdict } from '../scan/verdict';
 import { forgetDraft } from './draft';
 
 const PAY = 'POST /counter/bills/:id/payment';
@@ -94,6 +95,7 @@ export async function sendAttempt(attempt: Attempt): Promise<void> {
     saveAttempt({ ...attempt, state: 'refused', problem: { ...error.problem, code: error.code } });
   } finally {
     onTheirWay.delete(idempotencyKey);
+    if (!isBeingPaid(billId) && useVerdict.getState().verdict?.kind === 'paying') clearVerdict();
   }
 }
 
