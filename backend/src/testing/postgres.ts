@@ -1,8 +1,16 @@
 import { type ChildProcess, execFile, spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  chownSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  realpathSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { endProcess, outputOf } from './processes';
@@ -38,7 +46,8 @@ export function postgresTool(name: string): string {
   if (!folder) {
     throw new Error('PostgreSQL 15 or later is needed: install it, or put the folder of `initdb` on PATH.');
   }
-  return join(folder, name);
+  // PATH may hold links to only some of the programs.
+  return join(dirname(realpathSync(join(folder, 'initdb'))), name);
 }
 
 /** PostgreSQL refuses to run as root. */
