@@ -15,7 +15,9 @@ import {
   blankBill,
   deleteBill,
   insertBill,
+  lockBillAndAccounts,
   lockOpenBill,
+  requireOpen,
   type Till,
   updateBill,
 } from './records';
@@ -97,7 +99,8 @@ export async function setDiscount(
 }
 
 export async function discardBill(tx: Transaction, till: Till, id: string): Promise<void> {
-  const { bill, participants } = await lockOpenBill(tx, till, id);
+  const { bill, participants } = await lockBillAndAccounts(tx, till, id);
+  requireOpen(bill);
   const parts = participants.map(({ part }) => part);
   if (bill.bookingId) await undoCheckIn(tx, bill.bookingId, bill.id, till.now);
   releaseHold(tx, { holderId: bill.id });

@@ -151,7 +151,7 @@ export async function loadBill(db: Queryable, till: Till, billId: string): Promi
   return { bill: ownBill(bill, till), participants };
 }
 
-/** Locks the bill alone, for edits that move no points. */
+/** Locks the bill alone, for edits that leave its members' points and card tokens as they are. */
 export async function lockBill(tx: Transaction, till: Till, billId: string): Promise<LoadedBill> {
   const key = { id: recordId(billId) };
   const [bill, participants] = await Promise.all([selectBillForUpdate(tx, key), selectParticipants(tx, key)]);

@@ -6,7 +6,7 @@ import { BILL } from '@karaoke/domain/limits';
 import { rankOf } from '@karaoke/domain/rank';
 import { Refusal } from '@karaoke/domain/refusal';
 import { dateOf } from '@karaoke/domain/time';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { findToken, freeTokens, tieTokenToBill } from '../cards/tokens';
 import { findGrant } from '../coupons/grants';
 import type { Transaction } from '../db/database';
@@ -14,7 +14,16 @@ import { command } from '../db/statements';
 import { findMemberByNo } from '../members/members';
 import { lockAccount, type LockedAccount } from '../points/locked-account';
 import { logAction } from '../staff/log';
-import { blankPart, loadBill, lockOpenBill, type PartRow, savePart, type Till } from './records';
+import {
+  blankPart,
+  loadBill,
+  lockBillAndAccounts,
+  lockOpenBill,
+  type PartRow,
+  requireOpen,
+  savePart,
+  type Till,
+} from './records';
 import { billMembers } from './tables';
 import { billView } from './view';
 
@@ -30,7 +39,10 @@ interface Effect {
 }
 
 const clearCoupon = command((orm, $: { billId: string }) =>
-  orm.update(billMembers).set({ coupon: null }).where(eq(billMembers.billId, $.billId)),
+  orm
+    .update(billMembers)
+    .set({ coupon: null })
+    .where(and(eq(billMembers.billId, $.billId), isNotNull(billMembers.coupon))),
 );
 
 const unlist = command((orm, $: { billId: string; memberId: string }) =>
@@ -128,7 +140,8 @@ export async function removeMember(
   billId: string,
   memberNo: string,
 ): Promise<void> {
-  const { participants } = await lockOpenBill(tx, till, billId);
+  const { bill, participants } = await lockBillAndAccounts(tx, till, billId);
+  requireOpen(bill);
   const part = participants.find(({ member }) => member?.memberNo === memberNo)?.part;
   if (!part) return;
   freeTokens(tx, part);

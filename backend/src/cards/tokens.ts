@@ -46,6 +46,7 @@ export const tieTokenToBill = command((orm, $: { token: string; billId: string }
   orm.update(cardTokens).set({ billId: $.billId }).where(eq(cardTokens.token, $.token)),
 );
 
+/** Needs the member's account locked, or it could deadlock with their deletion. */
 export const freeTokens = command((orm, $: { billId: string; memberId: string }) =>
   orm
     .update(cardTokens)

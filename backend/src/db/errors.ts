@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 
 const MAX_RUNS = 5;
 const UNIQUE_VIOLATION = '23505';
+const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK = '40P01';
 
 /** SQLSTATEs and socket errors that mean "not now" rather than "wrong". */
@@ -23,6 +24,12 @@ function driverError(error: unknown): DriverError {
 export function violatedConstraint(error: unknown): string | undefined {
   const { code, constraint } = driverError(error);
   return code === UNIQUE_VIOLATION ? constraint : undefined;
+}
+
+/** Whether a write failed because the member whom it was for had just been deleted. */
+export function isMemberGone(error: unknown): boolean {
+  const { code, constraint = '' } = driverError(error);
+  return code === FOREIGN_KEY_VIOLATION && constraint.endsWith('_members_id_fk');
 }
 
 export function isOutage(error: unknown): boolean {

@@ -2,7 +2,7 @@ import type { Problem } from '@karaoke/domain/contract';
 import { PROBLEMS } from '@karaoke/domain/problems';
 import { invalid, Refusal } from '@karaoke/domain/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isOutage } from '../db/errors';
+import { isMemberGone, isOutage } from '../db/errors';
 
 export function sendProblem(
   reply: FastifyReply,
@@ -23,6 +23,7 @@ export function sendProblem(
 
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (isMemberGone(error)) return new Refusal('unauthorized');
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body');
