@@ -29,8 +29,11 @@ function branchView({ rooms, prices, menu, fridayIsWeekend, ...branch }: BranchR
 
 const directories = new WeakMap<Catalog, Branch[]>();
 
+/** A branch without rooms is not open yet, or has closed. */
 function directoryOf(catalog: Catalog): Branch[] {
-  const directory = directories.get(catalog) ?? [...catalog.branches.values()].map(branchView);
+  const directory =
+    directories.get(catalog) ??
+    [...catalog.branches.values()].filter(({ rooms }) => rooms.length > 0).map(branchView);
   directories.set(catalog, directory);
   return directory;
 }

@@ -77,6 +77,9 @@ export const Slug = z
   .string()
   .regex(/^[a-z0-9][a-z0-9_-]{0,39}$/, 'must be lower-case letters, digits, - or _');
 
+/** An edit names the version that it began from, so that it cannot undo another's unseen. */
+export const VERSION = { version: text(64).describe('As last read') };
+
 export const IdParams = z.object({ id: text(64) });
 
 export const PageQuery = z.object({

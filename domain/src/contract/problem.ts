@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { REFUSAL_REASONS } from '../problems';
+import { Fault } from './fault';
 import { DateTime } from './fields';
 
 const ProblemDetails = z
@@ -17,6 +18,8 @@ const ProblemDetails = z
     alternatives: z
       .array(z.object({ startAt: DateTime, endAt: DateTime, machine: z.string() }))
       .describe('slot_taken'),
+    faults: z.array(Fault).describe('edit_refused: the first 100 reasons'),
+    faultCount: z.int().describe('edit_refused: how many reasons there are'),
   })
   .partial();
 export type ProblemDetails = z.infer<typeof ProblemDetails>;

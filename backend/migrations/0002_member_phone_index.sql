@@ -1,0 +1,1 @@
+CREATE INDEX "members_phone_index" ON "members" USING btree ("phone");
