@@ -14,6 +14,12 @@ function replacementFor(name) {
   return iconFile && iconSubset ? iconSubset + iconFile : name;
 }
 
+// Settings are inlined into cached modules, so a build with other settings must not reuse them.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => /^EXPO_PUBLIC_(API|SENTRY)/.test(name))
+    .sort(),
+);
 config.resolver.assetExts.push('woff2', 'wasm');
 config.resolver.resolveRequest = (context, name, platform) =>
   platform === 'web' && UNUSED_ON_WEB.test(name)
