@@ -13,7 +13,7 @@ import { StandIns } from './stand-ins';
 
 export { expect } from '@playwright/test';
 
-type DeviceOptions = BrowserContextOptions & { path?: string };
+export type DeviceOptions = BrowserContextOptions & { path?: string };
 
 interface TestFixtures {
   /** What the guard has seen. A test that provokes a fault on purpose takes it out again. */

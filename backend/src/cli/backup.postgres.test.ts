@@ -14,11 +14,23 @@ const tool = (name: string, args: string[], input?: Buffer) =>
 
 /** Every row and sequence, in an order that does not depend on where the rows lie. */
 const contentOf = (url: string) =>
-  tool('pg_dump', ['--data-only', url])
+  tool('pg_dump', ['--data-only', '--no-owner', url])
     .toString()
     .split('\n')
     .filter((line) => !/^\\(un)?restrict/.test(line))
     .sort();
+
+/** As the manual sets one up: its user is its owner and no superuser. */
+async function ownedDatabase() {
+  const url = new URL(await createTestDatabase());
+  const name = url.pathname.slice(1);
+  tool('psql', [
+    '-c',
+    `create user ${name} password '${name}'; alter database ${name} owner to ${name}`,
+    url.href,
+  ]);
+  return Object.assign(url, { username: name, password: name }).href;
+}
 
 test(
   'a dump restores, as the manual says, to a database that passes the audit and serves',
@@ -26,7 +38,7 @@ test(
   async ({ onTestFinished }) => {
     const karaoke = new Karaoke();
     onTestFinished(() => karaoke.killAll());
-    const [original, restored] = [await createTestDatabase(), await createTestDatabase()];
+    const [original, restored] = [await ownedDatabase(), await ownedDatabase()];
     const db = await openPostgres(original);
     await loadDemo(db, Date.now());
     await db.close();

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { LoginInput } from '@karaoke/domain/contract';
 import { Refusal } from '@karaoke/domain/refusal';
 import { openPostgres } from '../db/postgres';
+import { changesBetween } from '../office/changes';
 import { DatabaseSettings, readSettings } from '../server/settings';
 import { SetupError } from '../setup-error';
 import { logAction } from '../staff/log';
@@ -21,8 +22,10 @@ export async function createOperator(typedLogin: string): Promise<void> {
   const db = await connecting(openPostgres(readSettings(DatabaseSettings).DATABASE_URL));
   try {
     await db.transaction(async (tx) => {
-      const staff = await createStaff(tx, { login, role: 'operator', branchId: null, passwordHash });
-      logAction(tx, { staff, now: Date.now() }, { action: 'staff.create', subjectId: staff.id });
+      const fields = { login, role: 'operator', branchId: null } as const;
+      const staff = await createStaff(tx, { ...fields, passwordHash });
+      const details = { changes: changesBetween({}, fields) };
+      logAction(tx, { staff, now: Date.now() }, { action: 'staff.create', subjectId: staff.id, details });
     });
   } catch (failure) {
     throw failure instanceof Refusal ? new SetupError(`The login "${login}" exists already.`) : failure;
