@@ -1,2 +1,6 @@
+import { account } from './account';
+import { bookings } from './bookings';
+import { branches } from './branches';
+
 /** The text of branches, bookings and the account. */
-export const visitSubjects = {};
+export const visitSubjects = { account, bookings, branches };
