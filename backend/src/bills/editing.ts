@@ -21,6 +21,7 @@ import {
   type Till,
   updateBill,
 } from './records';
+import { reasonToKeep } from './reasons';
 import { seat } from './seating';
 import { totalOf } from './view';
 
@@ -89,13 +90,10 @@ export async function setDiscount(
   discount: { yen: number; reason: string },
 ): Promise<void> {
   const { bill } = await lockOpenBill(tx, till, id);
-  updateBill(tx, { ...bill, manualDiscount: discount.yen > 0 ? discount : null });
-  logAction(tx, till, {
-    action: 'bill.discount',
-    subjectId: bill.id,
-    reason: discount.reason,
-    details: { yen: discount.yen },
-  });
+  const { yen } = discount;
+  const reason = await reasonToKeep(tx, bill, discount.reason);
+  updateBill(tx, { ...bill, manualDiscount: yen > 0 ? { yen, reason } : null });
+  logAction(tx, till, { action: 'bill.discount', subjectId: bill.id, reason, details: { yen } });
 }
 
 export async function discardBill(tx: Transaction, till: Till, id: string): Promise<void> {

@@ -22,6 +22,7 @@ import {
   updateBill,
   wasPaid,
 } from './records';
+import { reasonToKeep } from './reasons';
 import { bills } from './tables';
 
 const findCopy = queryOne((orm, $: { id: string }) =>
@@ -56,7 +57,8 @@ async function voidLocked(
 }
 
 export async function voidBill(tx: Transaction, till: Till, billId: string, reason: string): Promise<void> {
-  await voidLocked(tx, till, await lockBillAndAccounts(tx, till, billId), reason);
+  const locked = await lockBillAndAccounts(tx, till, billId);
+  await voidLocked(tx, till, locked, await reasonToKeep(tx, locked.bill, reason));
 }
 
 /** Voids a bill and opens a copy that remembers who spent on it, who claimed it and how it was paid. */
@@ -64,13 +66,14 @@ export async function correctBill(
   tx: Transaction,
   till: Till,
   billId: string,
-  reason: string,
+  typedReason: string,
 ): Promise<BillRow> {
   const locked = await lockBillAndAccounts(tx, till, billId);
   const { bill, participants } = locked;
   if (!wasPaid(bill)) throw new Refusal('bill_not_paid');
   const earlierCopy = await findCopy(tx, bill);
   if (earlierCopy) throw new Refusal('already_corrected', earlierCopy);
+  const reason = await reasonToKeep(tx, bill, typedReason);
   if (bill.status === 'paid') await voidLocked(tx, till, locked, reason);
 
   const copy = {
@@ -109,7 +112,7 @@ export async function raisePlaces(
   logAction(tx, till, {
     action: 'bill.places',
     subjectId: bill.id,
-    reason,
+    reason: await reasonToKeep(tx, bill, reason),
     details: { from: bill.places, to: places },
   });
 }
