@@ -12,14 +12,18 @@ const LATEST = Date.parse('2200-01-01');
 /** Control characters and lone surrogates, which PostgreSQL or a receipt printer would choke on. */
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/u;
 
+function printable(schema: z.ZodString): z.ZodString {
+  return schema.refine((value) => !UNPRINTABLE.test(value), 'must not hold control characters');
+}
+
 /** One line of text. */
 export function text(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1)
-    .max(maxLength)
-    .refine((value) => !UNPRINTABLE.test(value), 'must not hold control characters');
+  return printable(z.string().trim().min(1).max(maxLength));
+}
+
+/** Unlike other text, it keeps its outer spaces. */
+export function password(minLength: number): z.ZodString {
+  return printable(z.string().min(minLength).max(200));
 }
 
 /** Text that may be empty or run over several lines. */

@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { LOG_SUBJECTS, OFFICE } from '../office/vocabulary';
 import { STAFF_ROLES } from '../vocabulary';
-import { DateTime, EmailInput, IdParams, list, PageQuery, Reason, Slug, text, VERSION } from './fields';
+import {
+  DateTime,
+  EmailInput,
+  IdParams,
+  list,
+  PageQuery,
+  password,
+  Reason,
+  Slug,
+  text,
+  VERSION,
+} from './fields';
 import { Member } from './members';
 import { officeCatalogRoutes } from './office-catalog';
 import { PointEntry } from './points';
@@ -14,7 +25,7 @@ export * from './office-catalog';
 export const OfficeStaff = Staff.extend({ active: z.boolean(), ...VERSION });
 export type OfficeStaff = z.infer<typeof OfficeStaff>;
 
-const Password = z.string().min(OFFICE.minPasswordLength).max(200);
+const Password = password(OFFICE.minPasswordLength);
 const Post = z.object({
   role: z.enum(STAFF_ROLES),
   branchId: Slug.nullable().describe('Null for an operator'),

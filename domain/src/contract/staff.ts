@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { halfWidth } from '../input/text';
 import { STAFF_ROLES } from '../vocabulary';
-import { text } from './fields';
+import { password, text } from './fields';
 import type { RouteTable } from './route';
 
 export const Staff = z.object({
@@ -18,7 +18,7 @@ export const staffRoutes = {
   'POST /staff/sign-in': {
     summary: 'Sign in at the console',
     access: 'public',
-    body: z.object({ login: LoginInput, password: z.string().min(1).max(200) }),
+    body: z.object({ login: LoginInput, password: password(1) }),
     response: z.object({ token: z.string(), staff: Staff }),
     refusals: ['wrong_login', 'too_many_requests'],
   },

@@ -6,10 +6,10 @@ import { runScheduledWork } from '../../jobs';
 
 /** For the control: the driver sends every statement without its row lock. */
 function dropRowLocks() {
-  const { query } = pg.Client.prototype;
-  pg.Client.prototype.query = function (this: pg.Client, statement: any, ...rest: unknown[]) {
-    const text = statement.text?.replace(/ for no key update( of \S+)?/, '');
-    return Reflect.apply(query, this, [text ? { ...statement, text } : statement, ...rest]);
+  const { parse } = pg.Connection.prototype;
+  pg.Connection.prototype.parse = function (this: pg.Connection, statement, more) {
+    const text = statement.text.replace(/ for no key update( of \S+)?/, '');
+    parse.call(this, { ...statement, text }, more);
   };
 }
 
