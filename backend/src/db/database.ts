@@ -7,14 +7,23 @@ export const ORM_OPTIONS = { casing: 'snake_case' } as const;
 
 export const MIGRATIONS = { migrationsFolder: fileURLToPath(new URL('../../migrations', import.meta.url)) };
 
-export interface Queryable {
-  orm: Orm;
-}
+/** The types whose text drizzle's columns read themselves: date and timestamptz. */
+export const KEPT_AS_TEXT = [1082, 1184];
 
 export interface Statement {
   name: string;
   text: string;
   values: unknown[];
+}
+
+export interface Outcome {
+  rows: unknown[][];
+}
+
+export interface Queryable {
+  orm: Orm;
+  /** For `statements.ts`; all other code uses that or `orm`. */
+  run(statement: Statement): Promise<Outcome>;
 }
 
 /**

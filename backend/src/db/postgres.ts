@@ -1,15 +1,18 @@
+import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { Batch } from './batch';
 import {
   type Database,
   MIGRATIONS,
-  type Orm,
   ORM_OPTIONS,
+  type Queryable,
   type Statement,
   type Transaction,
 } from './database';
 import { rerunOnCollision } from './errors';
+import { pooledRunner } from './pooled';
 import { withQueuedWrites } from './queued-writes';
 
 const POOL_SIZE = 16;
@@ -17,37 +20,52 @@ const WAIT_MS = 8000;
 /** Frees the locks of an API process that hangs or loses its network in mid-transaction. */
 const IDLE_IN_TRANSACTION_MS = 30_000;
 
-const ormByClient = new WeakMap<pg.PoolClient, Orm>();
+const BEGIN: Statement = { name: 'begin', text: 'begin', values: [] };
+const COMMIT: Statement = { name: 'commit', text: 'commit', values: [] };
 
-/** Holds the socket's writes until this turn of the event loop ends, so that a batch leaves as one packet. */
-function gather(client: pg.PoolClient): void {
-  const { stream } = (client as unknown as pg.Client).connection;
-  if (stream.writableCorked) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
+type Session = Queryable & { finish(): Promise<void> };
+
+const sessionByClient = new WeakMap<pg.PoolClient, Session>();
+
+/** Holds statements back until the code in hand has to wait, and then sends them as one batch. */
+function sessionOn(client: pg.PoolClient): Session {
+  let batch: Batch | undefined;
+  function flush(): void {
+    if (batch) client.query(batch);
+    batch = undefined;
+  }
+  const run: Batch['add'] = (statement) => {
+    if (!batch) process.nextTick(flush);
+    return (batch ??= new Batch()).add(statement);
+  };
+  // Drizzle only calls `query`, and what it sends must not overtake the batch.
+  const query = (config: pg.QueryConfig, values: unknown[]): Promise<unknown> => {
+    flush();
+    return client.query(config, values);
+  };
+  return {
+    orm: drizzle({ client: { query } as pg.PoolClient, ...ORM_OPTIONS }),
+    run,
+    async finish() {
+      if ((await run(COMMIT)).command !== 'COMMIT') throw new Error('The transaction was rolled back');
+    },
+  };
 }
 
 async function transact<T>(pool: pg.Pool, work: (tx: Transaction) => Promise<T>): Promise<T> {
   const client = await pool.connect();
-  const orm = ormByClient.get(client) ?? drizzle({ client, ...ORM_OPTIONS });
-  ormByClient.set(client, orm);
-  const run = (statement: Statement | string): Promise<pg.QueryResult> => {
-    gather(client);
-    return client.query(statement);
-  };
-  const finish = async (): Promise<void> => {
-    const { command } = await run('commit');
-    if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
-  };
+  const session = sessionByClient.get(client) ?? sessionOn(client);
+  sessionByClient.set(client, session);
   try {
-    const result = await withQueuedWrites({ orm, run, finish }, (tx) => {
-      tx.send({ name: 'begin', text: 'begin', values: [] });
+    const result = await withQueuedWrites(session, (tx) => {
+      tx.send(BEGIN);
       return work(tx);
     });
     client.release();
     return result;
   } catch (error) {
-    await run('rollback').then(
+    // Not through `run`: in a batch, it would be skipped after a write that fails.
+    await session.orm.execute(sql`rollback`).then(
       () => client.release(),
       () => client.release(true),
     );
@@ -86,6 +104,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   pool.on('connect', (client) => client.on('error', () => undefined));
   return {
     orm: drizzle({ client: pool, ...ORM_OPTIONS }),
+    run: pooledRunner(pool),
     transaction: (work) => rerunOnCollision(() => transact(pool, work)),
     close: () => pool.end(),
   };

@@ -1,8 +1,8 @@
-import type { Orm, Statement, Transaction } from './database';
+import type { Queryable, Statement, Transaction } from './database';
 
 /** Runs `work` with a transaction that queues its writes, and succeeds only if all of them do. */
 export async function withQueuedWrites<T>(
-  connection: { orm: Orm; run: (statement: Statement) => Promise<unknown>; finish?: () => Promise<void> },
+  connection: Queryable & { finish?: () => Promise<void> },
   work: (tx: Transaction) => Promise<T>,
 ): Promise<T> {
   const writes: Promise<unknown>[] = [];
@@ -15,7 +15,7 @@ export async function withQueuedWrites<T>(
     track(connection.run(statement));
   };
   try {
-    const result = await work({ orm: connection.orm, send });
+    const result = await work({ orm: connection.orm, run: connection.run, send });
     if (connection.finish) track(connection.finish());
     await Promise.all(writes);
     if (failures.length === 0) return result;

@@ -2,30 +2,53 @@
  * Statements that are built once and prepared once per connection. A builder gets `$`, whose fields are
  * placeholders typed as the values that they stand for: pass them to drizzle, and never compute with them.
  */
-import { fillPlaceholders, getTableColumns, type Query, sql } from 'drizzle-orm';
+import { getTableColumns, is, Param, Placeholder, type Query, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { type Orm, ORM_OPTIONS, type Queryable, type Transaction } from './database';
+import { type Orm, ORM_OPTIONS, type Queryable, type Statement, type Transaction } from './database';
+import { rowReader, type Selection } from './rows';
 
 interface Prepared<Rows> {
   execute(values?: Record<string, unknown>): Promise<Rows>;
+  getQuery(): Query;
 }
+
+type Values = Record<string, unknown>;
 
 const PLACEHOLDERS = new Proxy({}, { get: (_, name: string) => sql.placeholder(name) });
 const OFFLINE_ORM: Orm = drizzle.mock(ORM_OPTIONS);
 let statementCount = 0;
 
-/** A statement whose rows are awaited. Those awaited together with `Promise.all` travel together, in order. */
+function valueIn(args: Values, { name }: Placeholder): unknown {
+  if (!(name in args)) throw new Error(`No value for the placeholder ${name}`);
+  return args[name];
+}
+
+function fillerOf(param: unknown): (args: Values) => unknown {
+  if (is(param, Placeholder)) return (args) => valueIn(args, param);
+  if (!is(param, Param) || !is(param.value, Placeholder)) return () => param;
+  const { encoder, value } = param;
+  return (args) => encoder.mapToDriverValue(valueIn(args, value));
+}
+
+/** Works out once what drizzle would work out at each call. */
+function compile({ sql: text, params }: Query): (args: object) => Statement {
+  const name = `s${++statementCount}`;
+  const fillers = params.map(fillerOf);
+  return (args) => ({ name, text, values: fillers.map((fill) => fill(args as Values)) });
+}
+
+/**
+ * A statement whose rows are awaited. In a transaction, those awaited together with `Promise.all` travel
+ * together, in order.
+ */
 export function query<Args extends object, Rows>(
   build: (orm: Orm, $: Args) => { prepare(name: string): Prepared<Rows> },
 ): (db: Queryable, args: Args) => Promise<Rows> {
-  const name = `q${++statementCount}`;
-  const preparedByOrm = new WeakMap<Orm, Prepared<Rows>>();
-  return ({ orm }, args) => {
-    const prepared = preparedByOrm.get(orm) ?? build(orm, PLACEHOLDERS as Args).prepare(name);
-    preparedByOrm.set(orm, prepared);
-    return prepared.execute(args as Record<string, unknown>);
-  };
+  const prepared = build(OFFLINE_ORM, PLACEHOLDERS as Args).prepare('');
+  const statementFor = compile(prepared.getQuery());
+  const read = rowReader(prepared as Selection);
+  return async (db, args) => (await db.run(statementFor(args))).rows.map(read) as Rows;
 }
 
 /** A query that finds one row or none. */
@@ -40,10 +63,8 @@ export function queryOne<Args extends object, Row>(
 export function command<Args extends object>(
   build: (orm: Orm, $: Args) => { toSQL(): Query },
 ): (tx: Transaction, args: Args) => void {
-  const name = `c${++statementCount}`;
-  const { sql: text, params } = build(OFFLINE_ORM, PLACEHOLDERS as Args).toSQL();
-  return (tx, args) =>
-    tx.send({ name, text, values: fillPlaceholders(params, args as Record<string, unknown>) });
+  const statementFor = compile(build(OFFLINE_ORM, PLACEHOLDERS as Args).toSQL());
+  return (tx, args) => tx.send(statementFor(args));
 }
 
 /** A placeholder for each column of a table, to write a whole row. */

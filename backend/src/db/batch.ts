@@ -1,0 +1,108 @@
+import pg from 'pg';
+import { KEPT_AS_TEXT, type Outcome, type Statement } from './database';
+
+type Parser = (text: string) => unknown;
+
+/** `command` is PostgreSQL's own word for what it did, such as `COMMIT`. */
+type Completion = Outcome & { command: string };
+
+interface Entry extends Completion {
+  statement: Statement;
+  values: (string | null)[];
+  parsers: Parser[];
+  resolve(completion: Completion): void;
+  reject(error: unknown): void;
+}
+
+/** pg's types leave out its `utils`, and ask for a `more` argument that it has dropped. */
+const { prepareValue } = (pg as unknown as { utils: { prepareValue(value: unknown): string | null } }).utils;
+type Messages = Record<'close' | 'parse' | 'bind' | 'describe' | 'execute', (message?: object) => void>;
+
+/** The statements that each connection has prepared, by name, with the parsers of their columns. */
+const preparedByConnection = new WeakMap<pg.Connection, Map<string, Parser[]>>();
+
+/**
+ * Prepared statements that travel in one packet and are answered in one. A query of pg's own would have each
+ * described anew and answered by itself, which costs both sides more than running it does.
+ * After a failure PostgreSQL skips the rest, and all of them reject.
+ */
+export class Batch extends pg.Query {
+  private readonly entries: Entry[] = [];
+  private completed = 0;
+  private prepared = new Map<string, Parser[]>();
+
+  /** `onEnd` is called once, when every statement has its outcome. */
+  onEnd?: (error?: Error) => void;
+
+  constructor() {
+    super({ text: '' });
+  }
+
+  get size(): number {
+    return this.entries.length;
+  }
+
+  add(statement: Statement): Promise<Completion> {
+    const values = statement.values.map((value) => prepareValue(value));
+    return new Promise((resolve, reject) => {
+      this.entries.push({ statement, values, parsers: [], rows: [], command: '', resolve, reject });
+    });
+  }
+
+  override submit = (connection: pg.Connection): void => {
+    const messages = connection as unknown as Messages;
+    this.prepared = preparedByConnection.get(connection) ?? this.prepared;
+    preparedByConnection.set(connection, this.prepared);
+    connection.stream.cork();
+    for (const entry of this.entries) {
+      const { name, text } = entry.statement;
+      const parsers = this.prepared.get(name);
+      if (parsers) entry.parsers = parsers;
+      else {
+        // It may exist without our knowing, if it failed at its first run or that run is still under way.
+        messages.close({ type: 'S', name });
+        messages.parse({ name, text });
+        messages.describe({ type: 'S', name });
+      }
+      messages.bind({ statement: name, values: entry.values });
+      messages.execute();
+    }
+    connection.sync();
+    connection.stream.uncork();
+  };
+
+  // pg's client calls the methods below with the server's messages.
+
+  handleRowDescription({ fields }: { fields: pg.FieldDef[] }): void {
+    this.running.parsers = fields.map(({ dataTypeID }) =>
+      KEPT_AS_TEXT.includes(dataTypeID) ? String : pg.types.getTypeParser(dataTypeID),
+    );
+  }
+
+  handleDataRow({ fields }: { fields: (string | null)[] }): void {
+    const { rows, parsers } = this.running;
+    rows.push(fields.map((text, column) => (text === null ? null : parsers[column]?.(text))));
+  }
+
+  handleCommandComplete({ text }: { text: string }): void {
+    const entry = this.running;
+    entry.command = text;
+    this.prepared.set(entry.statement.name, entry.parsers);
+    this.completed++;
+  }
+
+  /** Only now has a write outside a transaction been committed. */
+  handleReadyForQuery(): void {
+    for (const entry of this.entries) entry.resolve(entry);
+    this.onEnd?.();
+  }
+
+  handleError(error: Error): void {
+    for (const entry of this.entries) entry.reject(error);
+    this.onEnd?.(error);
+  }
+
+  private get running(): Entry {
+    return this.entries[this.completed] as Entry;
+  }
+}
