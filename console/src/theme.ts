@@ -35,7 +35,9 @@ export const theme = createTheme({
     button: { fontSize: fontSizes.body, fontWeight: 600, textTransform: 'none' },
   },
   components: {
-    MuiCssBaseline: { styleOverrides: { body: { fontVariantNumeric: 'tabular-nums' } } },
+    MuiCssBaseline: {
+      styleOverrides: { body: { fontVariantNumeric: 'tabular-nums', wordBreak: 'auto-phrase' } },
+    },
     MuiButtonBase: {
       styleOverrides: { root: { touchAction: 'manipulation', '&.Mui-focusVisible': focusRing } },
     },

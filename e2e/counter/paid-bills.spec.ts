@@ -96,13 +96,14 @@ test('a void gives the points back, and a stray scan cannot confirm it', async (
   await till.press('Void bill');
   await expect(till.dialog).toContainText('Refund ¥700');
   await till.scan(await cardOf(aiko));
-  await expect(till.dialog).toContainText('That is a scanned code');
+  await expect(till.dialog).toContainText('That scan was not taken');
   expect(await balanceOf(aiko)).toBe(200);
 
   await till.answer({ Reason: 'Wrong table' }, 'Void');
   await expect(till.page.getByText(/Voided by manager .* Wrong table/)).toBeVisible();
   await expect(till.receipt).toContainText('VOID');
   await expect(till.receipt.getByRole('img')).toBeHidden();
+  await expect(till.page.getByRole('button', { name: 'Correct bill', includeHidden: true })).toHaveCount(0);
   expect(await balanceOf(aiko)).toBe(500);
 });
 

@@ -178,3 +178,34 @@ test('the key for "use all" never spends the points of anyone but the member jus
   await till.page.keyboard.press('F8');
   await expect(till.figure('To pay')).toHaveText('¥800');
 });
+
+test('a scan over a selected amount leaves the amount, and one in the menu orders nothing', async ({
+  chain,
+  till,
+}) => {
+  const [aiko, ben] = [await memberWith(chain, 'Aiko', 500), await chain.signUp({ displayName: 'Ben' })];
+  await ringUp(till, chain, 1000);
+  await till.scanMember(await cardOf(aiko), 'Aiko');
+  await till.usePoints('Aiko', 'all');
+  await till.page.keyboard.press('Shift+Tab');
+  await expect(till.pointsField('Aiko')).toBeFocused();
+  await till.scanMember(await cardOf(ben), 'Ben');
+  await expect(till.pointsField('Aiko')).toHaveValue('500');
+
+  await till.press('Menu');
+  await till.dialog.getByRole('button', { name: '¥' }).first().focus();
+  await till.scan(await cardOf(ben));
+  await expect(till.dialog).toContainText('That scan was not taken');
+  await till.press('Close');
+  await till.pay();
+  await expect(till.figure('Total', till.receipt)).toHaveText('¥1,000');
+});
+
+test('in a large party, the member just scanned comes into view', async ({ chain, till }) => {
+  await ringUp(till, chain, 1000, 6);
+  for (const name of ['Aiko', 'Ben', 'Chie', 'Dai', 'Emi']) {
+    await till.scanMember(await cardOf(await memberWith(chain, name, 10)), name);
+    await expect(till.member(name).getByRole('button', { name: 'Use all' })).toBeInViewport({ ratio: 1 });
+  }
+  await expect(till.payButton).toBeInViewport({ ratio: 1 });
+});

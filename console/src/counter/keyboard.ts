@@ -1,4 +1,12 @@
-import { type CompositionEvent, type KeyboardEvent, useEffect, useEffectEvent, useRef } from 'react';
+import { CODE_DIGITS } from '@karaoke/domain/limits';
+import {
+  type CompositionEvent,
+  type KeyboardEvent,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 
 /** The keys that work anywhere on a screen. Browsers and readers use none of them. */
 export const KEYS = { scan: 'F2', useAll: 'F8', pay: 'F9' } as const;
@@ -48,4 +56,22 @@ export function useEnter(onEnter: (input: HTMLInputElement, committing: boolean)
       committing.current = false;
     },
   };
+}
+
+/**
+ * Swallows the Enter that ends a reader's run of digits, which in a dialog would press whatever has the
+ * focus: add a dish, or confirm a void. Answers whether that just happened, and with the key listener.
+ */
+export function useReaderGuard(): [caught: boolean, onKeyDown: (event: KeyboardEvent) => void] {
+  const digitsInARow = useRef(0);
+  const [caught, setCaught] = useState(false);
+  return [
+    caught,
+    (event) => {
+      const endsScan = event.key === 'Enter' && digitsInARow.current >= CODE_DIGITS.coupon;
+      digitsInARow.current = /^\d$/.test(event.key) ? digitsInARow.current + 1 : 0;
+      if (endsScan) event.preventDefault();
+      setCaught(endsScan);
+    },
+  ];
 }

@@ -29,7 +29,7 @@ function OpenBill({ bill, sending }: { bill: Bill; sending: boolean }): ReactNod
         }
       >
         <Stack spacing={1.5}>
-          <StayHeader bill={bill} />
+          <StayHeader bill={bill} original={original.data} />
           <Charges bill={bill} />
         </Stack>
       </TwoColumns>

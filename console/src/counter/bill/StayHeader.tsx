@@ -14,7 +14,7 @@ import { StaysDialog } from './StaysDialog';
 
 const DIALOGS = { extend: ExtendDialog, move: MoveDialog, stays: StaysDialog };
 
-export function StayHeader({ bill }: { bill: Bill }): ReactNode {
+export function StayHeader({ bill, original }: { bill: Bill; original?: Bill }): ReactNode {
   const t = useWords();
   const write = useBillWrite();
   const [open, setOpen] = useState<keyof typeof DIALOGS | null>(null);
@@ -30,7 +30,7 @@ export function StayHeader({ bill }: { bill: Bill }): ReactNode {
   return (
     <Paper sx={{ p: 2, pt: 1.5 }}>
       <Stack direction="row" sx={{ columnGap: 1.5, flexWrap: 'wrap', alignItems: 'center' }}>
-        <Typography variant="h1">{describeRoom(bill.roomId)}</Typography>
+        <Typography variant="h1">{describeRoom((original ?? bill).roomId)}</Typography>
         <Typography color="textSecondary" sx={{ flexGrow: 1 }}>
           {t('guests', { count: bill.guests })} · {times.join('–')}
         </Typography>

@@ -36,6 +36,17 @@ function Rooms({ floor: { businessDate, rooms, bills } }: { floor: Floor }): Rea
           [t('floor.waitingToPay'), String(bills.length - singing.length)],
         ]}
       />
+      {roomless.length > 0 && (
+        <>
+          <Typography variant="h2">{t('floor.otherBills')}</Typography>
+          <CardGrid>
+            {roomless.map((bill) => (
+              <OpenBillCard key={bill.id} bill={bill} />
+            ))}
+          </CardGrid>
+          <Typography variant="h2">{t('floor.rooms')}</Typography>
+        </>
+      )}
       <CardGrid>
         {rooms.map((room) => {
           const bill = bills.find(({ id }) => id === room.billId);
@@ -45,16 +56,6 @@ function Rooms({ floor: { businessDate, rooms, bills } }: { floor: Floor }): Rea
           );
         })}
       </CardGrid>
-      {roomless.length > 0 && (
-        <>
-          <Typography variant="h2">{t('floor.otherBills')}</Typography>
-          <CardGrid>
-            {roomless.map((bill) => (
-              <OpenBillCard key={bill.id} bill={bill} />
-            ))}
-          </CardGrid>
-        </>
-      )}
       {opening && <OpenBillDialog rooms={rooms} roomId={opening.roomId} onClose={() => setOpening(null)} />}
     </Stack>
   );

@@ -9,6 +9,8 @@ import { useWords } from '../wording';
 import { CorrectDialog, PlacesDialog, VoidDialog } from './AfterwardsDialogs';
 
 const DIALOGS = { places: PlacesDialog, correct: CorrectDialog, void: VoidDialog };
+const COUNTER_ACTIONS = ['places'] as const;
+const MANAGER_ACTIONS = [...COUNTER_ACTIONS, 'correct', 'void'] as const;
 
 /** Who was on a paid bill, how many have claimed it, and what can still be done about it. */
 export function Afterwards({ bill }: { bill: Bill }): ReactNode {
@@ -16,7 +18,8 @@ export function Afterwards({ bill }: { bill: Bill }): ReactNode {
   const isManager = useIsManager();
   const [open, setOpen] = useState<keyof typeof DIALOGS | null>(null);
   const Dialog = open && DIALOGS[open];
-  const allowed = { places: !bill.voided, correct: isManager, void: isManager && !bill.voided };
+  // A void has been refunded, so a copy of it would wrongly count that money as paid.
+  const actions = bill.voided ? [] : isManager ? MANAGER_ACTIONS : COUNTER_ACTIONS;
   return (
     <Section title={t('paid.afterwards')}>
       <Lines>
@@ -33,18 +36,16 @@ export function Afterwards({ bill }: { bill: Bill }): ReactNode {
         />
       </Lines>
       <Stack direction="row" sx={{ py: 1, gap: 1, flexWrap: 'wrap' }}>
-        {(['places', 'correct', 'void'] as const)
-          .filter((name) => allowed[name])
-          .map((name) => (
-            <Button
-              key={name}
-              variant="outlined"
-              color={name === 'void' ? 'error' : 'primary'}
-              onClick={() => setOpen(name)}
-            >
-              {t(`paid.${name}.action`)}
-            </Button>
-          ))}
+        {actions.map((name) => (
+          <Button
+            key={name}
+            variant="outlined"
+            color={name === 'void' ? 'error' : 'primary'}
+            onClick={() => setOpen(name)}
+          >
+            {t(`paid.${name}.action`)}
+          </Button>
+        ))}
       </Stack>
       {Dialog && <Dialog bill={bill} onClose={() => setOpen(null)} />}
     </Section>

@@ -9,10 +9,12 @@ import { useNavigate } from 'react-router';
 import { api } from '../../api';
 import { type BillDialogProps, useDialogWrite } from '../parts/bill-dialog';
 import { NumberField, numberIn } from '../parts/fields';
+import { Figures } from '../parts/Figures';
 import { FormDialog } from '../parts/FormDialog';
 import { ReasonField } from '../parts/ReasonField';
 import { billPath } from '../queries';
 import { useWords } from '../wording';
+import { tenderFigures } from '../wording/terms';
 import { useIdempotencyKey } from '../writes';
 
 interface UndoProps extends BillDialogProps {
@@ -39,6 +41,7 @@ function UndoDialog({ bill, onClose, kind, call, onDone }: UndoProps): ReactNode
       onClose={onClose}
     >
       <Typography>{t(`paid.${kind}.body`, { yen: formatYen(bill.dueYen) })}</Typography>
+      {kind === 'void' && <Figures rows={tenderFigures(bill)} />}
       <ReasonField control={control} autoFocus />
     </FormDialog>
   );

@@ -71,6 +71,7 @@ export function Receipt({ bill, isCopy }: { bill: Bill; isCopy: boolean }): Reac
         <div>{formatDateTime(visitedAt, language)}</div>
         <div>
           {[
+            bill.correctionOf && t('floor.correction'),
             bill.roomId && describeRoom(bill.roomId),
             t('guests', { count: bill.guests }),
             bill.memberPricing && t('charges.pricing.member'),
@@ -87,7 +88,7 @@ export function Receipt({ bill, isCopy }: { bill: Bill; isCopy: boolean }): Reac
               return [`${t('charges.room')} ${label}\n${detail}`, formatYen(line.yen)];
             }),
             ...bill.items.map(({ name, priceYen, quantity }): Figure => [
-              `${name}\n${formatYen(priceYen)} × ${quantity}`,
+              quantity > 1 ? `${name}\n${formatYen(priceYen)} × ${quantity}` : name,
               formatYen(priceYen * quantity),
             ]),
             bill.manualDiscount && [t('charges.discount'), formatYen(-bill.manualDiscount.yen)],

@@ -18,6 +18,7 @@ const paper = {
   overflowWrap: 'anywhere',
   color: colors.qrInk,
   bgcolor: colors.card,
+  '& dt': { pl: '1em', textIndent: '-1em' },
   '@media screen': { boxShadow: shadows.card },
 };
 

@@ -10,6 +10,7 @@ import {
 } from '@mui/material';
 import type { FormEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReaderGuard } from '../keyboard';
 import { useWords } from '../wording';
 import { describeRefusal } from '../wording/refusals';
 
@@ -26,6 +27,8 @@ interface Props {
 export function FormDialog({ title, submit, write, onClose, maxWidth = 'xs', children }: Props): ReactNode {
   const t = useWords();
   const shell = useTranslation().t;
+  const [strayScan, guard] = useReaderGuard();
+  const problem = strayScan ? t('scan.inDialog') : write?.error && describeRefusal(write.error);
   const onSubmit = (event: FormEvent): void => {
     event.preventDefault();
     if (!write?.isPending) submit?.run();
@@ -35,6 +38,7 @@ export function FormDialog({ title, submit, write, onClose, maxWidth = 'xs', chi
       open
       fullWidth
       maxWidth={maxWidth}
+      onKeyDownCapture={guard}
       // A thumb that misses the dialog does not throw away what was typed in it.
       onClose={(_, reason) => reason === 'escapeKeyDown' && onClose()}
     >
@@ -45,9 +49,9 @@ export function FormDialog({ title, submit, write, onClose, maxWidth = 'xs', chi
             {children}
           </Stack>
         </DialogContent>
-        {write?.error && (
+        {problem && (
           <Alert severity="error" sx={{ mx: 3, flexShrink: 0 }}>
-            {describeRefusal(write.error)}
+            {problem}
           </Alert>
         )}
         <DialogActions sx={{ px: 3, py: 2 }}>

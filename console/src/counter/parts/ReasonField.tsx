@@ -1,4 +1,3 @@
-import { parseScan } from '@karaoke/domain/input/codes';
 import { BILL } from '@karaoke/domain/limits';
 import type { ReactNode } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
@@ -18,8 +17,6 @@ export function ReasonField<Values extends { reason: string }>(props: Props<Valu
       name={'reason' as FieldPath<Values>}
       label={t('reason.label')}
       helperText={t('reason.help')}
-      // A reader ends with Enter, so a stray scan would otherwise fill in the reason and confirm it.
-      check={(typed) => (parseScan(typed) ? t('reason.isCode') : undefined)}
       slotProps={{ htmlInput: { maxLength: BILL.maxReasonLength } }}
     />
   );

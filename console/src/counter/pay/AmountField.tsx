@@ -1,5 +1,6 @@
+import { colors } from '@karaoke/client/tokens';
 import { TextField, type TextFieldProps } from '@mui/material';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useEnter } from '../keyboard';
 import { focusScanBox } from '../scan/focus';
 import { takeStrayScan } from '../scan/stray-scan';
@@ -17,10 +18,12 @@ type Props = Omit<TextFieldProps, 'variant' | 'onChange'> & {
 /** Enter moves on to Pay and never pays, and a card read while the cursor is here is still a scan. */
 export function AmountField({ onChange, name, ...props }: Props): ReactNode {
   const scan = useScan();
+  // Arriving by Tab selects the amount, and a reader would then type over it.
+  const onArrival = useRef('');
   const enter = useEnter(({ value, selectionStart }, committing) => {
     const stray = takeStrayScan(value, selectionStart ?? value.length);
     if (stray) {
-      onChange(stray.rest);
+      onChange(stray.rest || onArrival.current);
       scan(stray.code);
       focusScanBox();
     } else if (!committing) document.getElementById(PAY_BUTTON_ID)?.focus();
@@ -31,9 +34,14 @@ export function AmountField({ onChange, name, ...props }: Props): ReactNode {
       {...enter}
       size="small"
       autoComplete="off"
-      onChange={({ target }) => onChange(target.value)}
+      onFocus={() => (onArrival.current = props.value)}
+      onChange={({ target: { value } }) => {
+        if (!value) onArrival.current = '';
+        onChange(value);
+      }}
       slotProps={{
         inputLabel: { shrink: true },
+        input: { sx: { bgcolor: colors.card } },
         htmlInput: {
           inputMode: 'numeric',
           'aria-label': name,

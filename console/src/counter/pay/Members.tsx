@@ -2,7 +2,7 @@ import { formatNumber } from '@karaoke/client/format';
 import type { Bill, BillMember } from '@karaoke/domain/contract';
 import CloseRounded from '@mui/icons-material/CloseRounded';
 import { Alert, Box, Button, IconButton, Stack, Typography } from '@mui/material';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api';
 import { KEYS, useShortcut } from '../keyboard';
@@ -19,6 +19,7 @@ import type { Draft, PointsEntry, Share } from './plan';
 interface RowProps {
   share: Share;
   entry: PointsEntry | undefined;
+  justScanned: boolean;
   hasShortcut: boolean;
   onEntry: (entry: PointsEntry) => void;
   onRemove: () => void;
@@ -31,6 +32,7 @@ function allOf(member: BillMember): PointsEntry {
 function MemberRow({
   share: { member, points, problem },
   entry = '',
+  justScanned,
   hasShortcut,
   onEntry,
   onRemove,
@@ -43,8 +45,12 @@ function MemberRow({
     member.pointBalance === undefined
       ? t('points.carried', { most })
       : t('points.balance', { points: formatNumber(member.pointBalance) });
+  const row = useRef<HTMLLIElement>(null);
+  useEffect(() => {
+    if (justScanned) row.current?.scrollIntoView({ block: 'nearest' });
+  }, [justScanned]);
   return (
-    <Box component="li" aria-label={name} sx={{ display: 'block', pb: 1 }}>
+    <Box component="li" ref={row} aria-label={name} sx={{ display: 'block', pb: 1 }}>
       <Stack direction="row" sx={{ gap: 1, alignItems: 'center' }}>
         <Typography noWrap title={name} sx={{ fontWeight: 600 }}>
           {name}
@@ -151,6 +157,7 @@ export function Members({ bill, shares, entries, onEntries }: Props): ReactNode 
             key={share.member.memberNo}
             share={share}
             entry={entries[share.member.memberNo]}
+            justScanned={share.member.memberNo === scanned}
             hasShortcut={share.member === inFront}
             onEntry={(entry) => enter(share.member, entry)}
             onRemove={() => remove(share.member)}

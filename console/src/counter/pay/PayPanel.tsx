@@ -2,7 +2,7 @@ import { formatYen } from '@karaoke/client/format';
 import { colors } from '@karaoke/client/tokens';
 import type { Bill } from '@karaoke/domain/contract';
 import { Alert, Box, Button, Paper, Stack } from '@mui/material';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { KEYS, useShortcut } from '../keyboard';
 import { Figures } from '../parts/Figures';
 import { KeyHint } from '../parts/KeyHint';
@@ -12,7 +12,7 @@ import { describeRefusal } from '../wording/refusals';
 import { describeDue } from '../wording/terms';
 import { useIsWriting } from '../writes';
 import { PAY_BUTTON_ID } from './AmountField';
-import { pay, refusalOf, useAttempt } from './attempts';
+import { forgetAttempt, pay, refusalOf, useAttempt } from './attempts';
 import { useDraft } from './draft';
 import { Members } from './Members';
 import { planPayment, startingDraft } from './plan';
@@ -31,14 +31,19 @@ export function PayPanel({ bill, original }: Props): ReactNode {
   const draft = { ...startingDraft(original), ...entered };
   const plan = planPayment(bill, draft);
   const sending = attempt?.state === 'sending';
+  const writing = useIsWriting();
   // While a scan or an edit is on its way, the figures on the screen are about to change.
-  const ready = !useIsWriting() && !sending && !plan.obstacle;
+  const ready = !writing && !sending && !plan.obstacle;
   const submit = (): void => {
     if (!ready) return;
     clearVerdict();
     pay(bill, plan.body);
   };
   useShortcut(KEYS.pay, submit);
+  // A refusal speaks of the bill as it was, so it goes when staff start to mend it.
+  useEffect(() => {
+    if (writing) forgetAttempt(bill.id);
+  }, [writing, bill.id]);
 
   return (
     <Paper

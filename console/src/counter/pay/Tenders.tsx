@@ -16,6 +16,8 @@ interface Props {
 const toggle = {
   height: MIN_TOUCH_SIZE,
   color: colors.text,
+  bgcolor: colors.card,
+  borderColor: colors.inputBorder,
   whiteSpace: 'nowrap',
   '&.Mui-selected, &.Mui-selected:hover': { bgcolor: colors.text, color: colors.onDark },
 };

@@ -27,7 +27,7 @@ export function describeRefusal(error: Error, bill?: Bill): string {
   }
   if (!(code in ja.refusals)) return describeFailure(error);
   return words(`refusals.${code as keyof typeof ja.refusals}`, {
-    total: formatYen(problem.totalYen ?? 0),
+    total: formatYen(bill?.totalYen ?? problem.totalYen ?? 0),
     at: problem.at && formatDateTime(problem.at, i18n.resolvedLanguage as Language),
     name:
       bill?.members.find(({ memberNo }) => memberNo === problem.memberNo)?.displayName ?? problem.memberNo,

@@ -42,14 +42,18 @@ export function describeDue(yen: number, isDifference: boolean): Figure {
   return [words(yen < 0 ? 'pay.toRefund' : collect), formatYen(Math.abs(yen))];
 }
 
+export function tenderFigures({ payment }: Bill): Figure[] {
+  return (payment?.tenders ?? []).map(({ tender, yen }) => [words(`tenders.${tender}`), formatYen(yen)]);
+}
+
 /** How a bill was paid, as the receipt and the screen beside it both show it. */
-export function paymentFigures({ payment }: Bill): Figure[] {
-  if (!payment) return [];
-  const { pointsUsed, tenders, differenceYen, cashReceivedYen, changeYen } = payment;
+export function paymentFigures(bill: Bill): Figure[] {
+  if (!bill.payment) return [];
+  const { pointsUsed, differenceYen, cashReceivedYen, changeYen } = bill.payment;
   const figure = (label: string, yen: number): Figure => [label, formatYen(yen)];
   return [
     ...(pointsUsed > 0 ? [figure(words('charges.points'), pointsUsed)] : []),
-    ...tenders.map(({ tender, yen }) => figure(words(`tenders.${tender}`), yen)),
+    ...tenderFigures(bill),
     ...(differenceYen === null ? [] : [describeDue(differenceYen, true)]),
     ...(cashReceivedYen === null
       ? []

@@ -42,7 +42,7 @@ export const ja = {
       per30min: '30分 {{price}} × {{units}} × {{guests}}',
       freeTime: '{{price}} × {{guests}}（30分×{{units}}に適用）',
     },
-    ofStay: '{{sum}}（{{from}}–{{until}}の方）',
+    ofStay: '{{sum}}（{{from}}〜{{until}}）',
     items: 'ご注文',
     discounts: '割引',
     discount: '値引き',

@@ -19,7 +19,6 @@ export const ja = {
   reason: {
     label: '理由',
     help: 'ログインIDと時刻とともに記録されます。',
-    isCode: 'コードが読み取られました。理由を文章で入力してください。',
   },
   floor: {
     newBill: '新規受付',
@@ -27,7 +26,8 @@ export const ja = {
     freeRooms: '空室',
     guestsIn: 'ご利用中の人数',
     waitingToPay: '会計待ち',
-    otherBills: 'その他の未会計伝票',
+    otherBills: 'ルーム以外の未会計伝票',
+    rooms: 'ルーム一覧',
     free: '空室',
     inUse: '利用中',
     roomFacts: '定員{{capacity}}名 · {{machine}}',
@@ -110,7 +110,6 @@ export const en: Wording<typeof ja> = {
   reason: {
     label: 'Reason',
     help: 'It is recorded with your login and the time.',
-    isCode: 'That is a scanned code. Give the reason in words.',
   },
   floor: {
     newBill: 'New bill',
@@ -118,7 +117,8 @@ export const en: Wording<typeof ja> = {
     freeRooms: 'Free rooms',
     guestsIn: 'Guests in',
     waitingToPay: 'Waiting to pay',
-    otherBills: 'Other open bills',
+    otherBills: 'Open bills that hold no room',
+    rooms: 'Every room',
     free: 'Free',
     inUse: 'In use',
     roomFacts: 'Up to {{capacity}} · {{machine}}',

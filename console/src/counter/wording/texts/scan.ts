@@ -18,6 +18,7 @@ export const ja = {
       missing: 'カメラを起動できません。リーダーまたは手入力をご利用ください。',
       insecure: 'カメラはhttpsで接続した場合のみ使えます。リーダーまたは手入力をご利用ください。',
     },
+    inDialog: 'ここではコードを読み取れません。この画面を閉じてから、もう一度読み取ってください。',
     takeNumber: '会員番号を入力',
     refused: '受付できません',
     couponRefused: 'このクーポンは使えません',
@@ -60,7 +61,7 @@ export const ja = {
     },
     bill_found: { headline: '会計が見つかりました', advice: 'このレシートの会計を表示しています。' },
     not_a_code: {
-      headline: '当店のコードではありません',
+      headline: '対応していないコードです',
       advice: '「アプリの会員証をお見せください」とご案内ください。会員番号は10桁です。',
     },
     open_bill_first: {
@@ -97,6 +98,7 @@ export const en: Wording<typeof ja> = {
       missing: 'The camera could not be started. Use the reader or type the number.',
       insecure: 'The camera works only over https. Use the reader or type the number.',
     },
+    inDialog: 'That scan was not taken. Close this window, then scan again.',
     takeNumber: 'Type member number',
     refused: 'Not accepted',
     couponRefused: 'Coupon not accepted',
