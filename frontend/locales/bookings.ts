@@ -23,7 +23,7 @@ export const bookings = defineMessages({
     machineWish: '希望の機種',
     anyMachine: '指定なし',
     start: '開始時刻',
-    afterMidnight: '深夜（{{day}}）',
+    afterMidnight: '深夜0時以降：{{day}}',
     otherMachineMark: '* の時刻は、ご希望以外の機種でのご案内となります。',
     chooseStart: '空いている開始時刻を選んでください。',
     noSlots: '空いている時間がありません',

@@ -29,9 +29,14 @@ export async function tapNotification(request: Request) {
   await act(async () => tapListeners.forEach((listener) => listener(response)));
 }
 
-const permission = async () => ({ status: centre.status, granted: centre.status === 'granted', canAskAgain: centre.status !== 'denied' });
+const permission = async () => ({
+  status: centre.status,
+  granted: centre.status === 'granted',
+  canAskAgain: centre.status !== 'denied',
+});
 
 export const expoNotifications = {
+  __esModule: true,
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => undefined,
@@ -43,7 +48,8 @@ export const expoNotifications = {
   },
   async scheduleNotificationAsync(request: Request) {
     const { type, channelId = '' } = request.trigger;
-    if (process.env.EXPO_OS === 'android' && !centre.channels.includes(channelId)) throw new Error('No such channel');
+    if (process.env.EXPO_OS === 'android' && !centre.channels.includes(channelId))
+      throw new Error('No such channel');
     (type ? centre.scheduled : centre.shown).push(request);
   },
   cancelAllScheduledNotificationsAsync: async () => void (centre.scheduled = []),

@@ -23,8 +23,22 @@ export function aBranch(changes: Partial<BranchDetail> = {}): BranchDetail {
     fridayIsWeekend: false,
     maxPartySize: 20,
     prices: [
-      { dayType: 'weekday', bandStart: '11:00', bandEnd: '05:00', unit: 'per30min', memberYen: 200, regularYen: 280 },
-      { dayType: 'holiday', bandStart: '23:00', bandEnd: '05:00', unit: 'freeTime', memberYen: 2800, regularYen: 3700 },
+      {
+        dayType: 'weekday',
+        bandStart: '11:00',
+        bandEnd: '05:00',
+        unit: 'per30min',
+        memberYen: 200,
+        regularYen: 280,
+      },
+      {
+        dayType: 'holiday',
+        bandStart: '23:00',
+        bandEnd: '05:00',
+        unit: 'freeTime',
+        memberYen: 2800,
+        regularYen: 3700,
+      },
     ],
     menu: [
       { category: 'フード', name: 'ポテト', priceYen: 480, photoUrl: '/pictures/fries.svg' },
@@ -35,8 +49,27 @@ export function aBranch(changes: Partial<BranchDetail> = {}): BranchDetail {
 }
 
 export const SHIBUYA = aBranch();
-export const SHINJUKU = aBranch({ id: 'shinjuku', name: '新宿店', area: '新宿', address: '東京都新宿区見本町4', lat: 35.6938, lng: 139.7034, machineModels: [JOYSOUND], facilities: ['wifi'], maxPartySize: 2 });
-export const UMEDA = aBranch({ id: 'umeda', name: '梅田店', prefecture: '大阪府', area: '梅田', address: '大阪府大阪市見本町5', lat: 34.7025, lng: 135.4959, machineModels: [DAM] });
+export const SHINJUKU = aBranch({
+  id: 'shinjuku',
+  name: '新宿店',
+  area: '新宿',
+  address: '東京都新宿区見本町4',
+  lat: 35.6938,
+  lng: 139.7034,
+  machineModels: [JOYSOUND],
+  facilities: ['wifi'],
+  maxPartySize: 2,
+});
+export const UMEDA = aBranch({
+  id: 'umeda',
+  name: '梅田店',
+  prefecture: '大阪府',
+  area: '梅田',
+  address: '大阪府大阪市見本町5',
+  lat: 34.7025,
+  lng: 135.4959,
+  machineModels: [DAM],
+});
 
 /** `start` is Japan's time, such as `2027-01-13T21:00`. */
 export function aSlot(start: string, machine = DAM): Slot {

@@ -36,7 +36,6 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
           <>
             <Card>
               <BookingStatusPill status={booking.status} />
-              <StayFacts stay={booking} />
               {awaited ? (
                 <BookingNumber booking={booking} />
               ) : (
@@ -46,6 +45,7 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
                   value={groupCode(booking.bookingNo, ' ')}
                 />
               )}
+              <StayFacts stay={booking} />
             </Card>
             <BranchLinks booking={booking} />
             {awaited && (

@@ -85,7 +85,7 @@ export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): Rea
             <ErrorState error={loadMore.error} onRetry={loadMore.run} />
           ) : null
         }
-        onEndReached={tab === 'past' ? () => void loadMore.run() : undefined}
+        onEndReached={tab === 'past' && hasMore && !loadMore.error ? () => void loadMore.run() : undefined}
         onRefresh={newest.refresh}
       />
     </Screen>

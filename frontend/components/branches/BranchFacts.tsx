@@ -1,10 +1,11 @@
 import { WEEKDAY_NAMES } from '@karaoke/client/format';
 import type { Branch } from '@karaoke/domain/contract';
+import { FACILITY_TERMS } from '@karaoke/domain/office/terms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '@/store/language';
-import { hoursText, placeText, todaysHoursText } from '@/utils/branches/wording';
+import { hoursText, placeText, termText, todaysHoursText } from '@/utils/branches/wording';
 import { Card } from '../Card';
 import { BranchMap } from '../map/BranchMap';
 import { StatusPill } from '../Pills';
@@ -68,7 +69,7 @@ export function BranchFacts({
           <InfoRow
             icon="sparkles-outline"
             label={t('branches.filters.facility')}
-            value={branch.facilities.map((facility) => t(`branches.facilities.${facility}`)).join(' / ')}
+            value={branch.facilities.map((facility) => termText(FACILITY_TERMS[facility])).join(' / ')}
           />
         )}
       </Card>

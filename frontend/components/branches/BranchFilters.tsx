@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { NearMe } from '@/utils/branches/use-near-me';
 import { prefectureText } from '@/utils/branches/wording';
 import { Button } from '../Button';
+import { ButtonPair } from '../ButtonPair';
 import { Notice } from '../Notice';
 import { Pill } from '../Pills';
 import { Sheet } from '../Sheet';
@@ -63,16 +64,15 @@ export function BranchFilters({ nearMe, matchCount, ...choices }: BranchFiltersP
           title={t(`branches.filters.${open}`)}
           onClose={close}
           footer={
-            <>
-              <Button label={t('branches.show', { count: matchCount })} onPress={close} />
+            <ButtonPair>
               <Button
-                kind="plain"
-                compact
+                kind="secondary"
                 label={t('branches.clear')}
                 disabled={!chosenText(open)}
                 onPress={() => onChange(FILTERS[open].cleared)}
               />
-            </>
+              <Button label={t('branches.show', { count: matchCount })} onPress={close} />
+            </ButtonPair>
           }
         >
           <Choices {...choices} />

@@ -1,10 +1,11 @@
 import type { BranchFilter } from '@karaoke/domain/branch-search';
 import type { Branch } from '@karaoke/domain/contract';
+import { FACILITY_TERMS } from '@karaoke/domain/office/terms';
 import { PREFECTURE_NAMES } from '@karaoke/domain/prefectures';
 import { FACILITIES } from '@karaoke/domain/vocabulary';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { prefectureText } from '@/utils/branches/wording';
+import { prefectureText, termText } from '@/utils/branches/wording';
 import { distinct } from '@/utils/distinct';
 import { Button } from '../Button';
 import { Pill } from '../Pills';
@@ -78,7 +79,7 @@ export function FacilityChoices({ filter, onChange }: ChoicesProps): ReactElemen
   return (
     <SeveralOf
       hint={t('branches.everyFacility')}
-      options={FACILITIES.map((value) => ({ value, label: t(`branches.facilities.${value}`) }))}
+      options={FACILITIES.map((value) => ({ value, label: termText(FACILITY_TERMS[value]) }))}
       chosen={filter.facility}
       onChange={(facility) => onChange({ facility })}
     />

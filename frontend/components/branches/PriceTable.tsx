@@ -1,12 +1,13 @@
 import { formatYen } from '@karaoke/client/format';
 import type { BranchDetail, PriceRow } from '@karaoke/domain/contract';
+import { DAY_TYPE_TERMS } from '@karaoke/domain/office/terms';
 import { DAY_TYPES, type DayType, PRICE_UNITS } from '@karaoke/domain/vocabulary';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/styles/theme';
 import { useLayoutWidth } from '@/styles/use-layout-width';
-import { timeSpanText } from '@/utils/branches/wording';
+import { termText, timeSpanText } from '@/utils/branches/wording';
 import { Card } from '../Card';
 import { PillTabs } from '../Pills';
 import { Section } from '../Section';
@@ -24,7 +25,7 @@ export function PriceTable({ branch }: { branch: BranchDetail }): ReactElement {
     <Section title={t('branches.prices')}>
       <PillTabs
         label={t('branches.prices')}
-        options={DAY_TYPES.map((value) => ({ value, label: t(`branches.dayTypes.${value}`) }))}
+        options={DAY_TYPES.map((value) => ({ value, label: termText(DAY_TYPE_TERMS[value]) }))}
         value={dayType}
         onChange={setDayType}
       />

@@ -53,12 +53,7 @@ export function OutlineMap({ branches, focus = branches, height, onSelect }: Map
   return (
     <View role="group" aria-label={t('branches.map')} style={[styles.sea, { height }]}>
       <Svg aria-hidden {...size} viewBox={viewBoxOf(view)} preserveAspectRatio="none">
-        <Path
-          d={outline.path}
-          fill={colors.tintLight}
-          stroke={colors.inputBorder}
-          vectorEffect="non-scaling-stroke"
-        />
+        <Path d={outline.path} fill={colors.tintBorder} />
       </Svg>
       <Text variant="caption" muted maxFontSizeMultiplier={1} style={styles.credit}>
         {t('branches.mapCredit')}

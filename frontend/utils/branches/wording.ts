@@ -1,14 +1,19 @@
 import { formatNumber } from '@karaoke/client/format';
 import { bookableDates } from '@karaoke/domain/booking';
 import type { Branch, OpeningHours } from '@karaoke/domain/contract';
-import { PREFECTURES, type Prefecture } from '@karaoke/domain/prefectures';
+import { PREFECTURE_TERMS, type Term, termIn } from '@karaoke/domain/office/terms';
 import { type TimeOfDay, weekdayOf } from '@karaoke/domain/time';
 import { serverNow } from '@/store/clock';
 import { currentLanguage } from '@/store/language';
 import { i18n } from '../i18n';
 
+/** The app calls things what the back office calls them. */
+export function termText(term: Term): string {
+  return termIn(term, currentLanguage());
+}
+
 export function prefectureText(prefecture: string): string {
-  return (currentLanguage() === 'en' && PREFECTURES[prefecture as Prefecture]) || prefecture;
+  return termText(PREFECTURE_TERMS[prefecture] ?? [prefecture, prefecture]);
 }
 
 export function placeText({ prefecture, area }: Branch): string {

@@ -1,0 +1,302 @@
+import { screen } from '@testing-library/react-native';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { setStringAsync } from 'expo-clipboard';
+import { Platform } from 'react-native';
+import { launch, pass, press, relaunch, type } from '@/testing/launch';
+import { centre } from '@/testing/notifications';
+import { listOf } from '@/testing/records';
+import { server } from '@/testing/server';
+import {
+  aBooking,
+  aSlot,
+  DAM,
+  JOYSOUND,
+  serveBranches,
+  serveDeviceSettings,
+  SHIBUYA,
+} from '@/testing/visits';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const TONIGHT = aBooking('2027-01-13T21:00');
+const ESTIMATE = {
+  endAt: TONIGHT.endAt,
+  businessDate: '2027-01-13',
+  memberYen: 2520,
+  regularYen: 3360,
+  minorsNotice: false,
+};
+
+const button = (name: string) => screen.getByRole('button', { name });
+const lastSlotQuery = () => server.callsTo('GET /branches/:id/slots').at(-1)?.query;
+const keysOf = (route: 'POST /bookings' | 'POST /bookings/:id/cancel') =>
+  server.callsTo(route).map(({ headers }) => headers['Idempotency-Key']);
+
+function holding(...bookings: (typeof TONIGHT)[]) {
+  server.on('GET /bookings', listOf(bookings));
+  return bookings[0]!;
+}
+
+async function review(time = '21:00') {
+  await press(time, 'radio');
+  await press('Review booking');
+}
+
+beforeEach(() => {
+  serveBranches();
+  server.on(
+    'GET /branches/:id/slots',
+    listOf([
+      aSlot('2027-01-13T19:15'),
+      aSlot('2027-01-13T21:00'),
+      aSlot('2027-01-13T21:30', JOYSOUND),
+      aSlot('2027-01-14T00:30'),
+    ]),
+  );
+  server.on('GET /branches/:id/estimate', ESTIMATE);
+  server.on('POST /bookings', () => holding(TONIGHT));
+});
+
+describe('booking', () => {
+  test('goes from the plan through the estimate to the number, and then offers reminders', async () => {
+    serveDeviceSettings();
+    await launch('/book?branchId=shibuya');
+    await press('Increase People');
+    expect(lastSlotQuery()).toEqual({ date: '2027-01-13', minutes: 60, partySize: 3 });
+    expect(screen.getByRole('radio', { name: '21:15' })).toBeDisabled();
+    await review();
+    expect(screen.getByText('¥2,520')).toBeVisible();
+    await press('Confirm booking');
+    expect(server.callsTo('POST /bookings').map(({ body }) => body)).toEqual([
+      { branchId: 'shibuya', startAt: TONIGHT.startAt, minutes: 60, partySize: 3, machine: null },
+    ]);
+    await press('Copy number');
+    expect(setStringAsync).toHaveBeenCalledWith('12345678');
+    expect(centre.status).toBe('undetermined');
+    await press('Done');
+    await pass(2500);
+    expect(screen.getByText('Confirmed')).toBeVisible();
+    expect(centre.scheduled).toHaveLength(1);
+  });
+
+  test('asks for a start time before the review', async () => {
+    await launch('/book?branchId=shibuya');
+    await press('Review booking');
+    expect(screen.getByText('Choose a free start time.')).toBeVisible();
+    expect(screen.queryByText('Check your booking')).toBeNull();
+  });
+
+  test('starts from the last branch, a favourite or a typed name', async () => {
+    holding(aBooking('2027-01-05T20:00', { status: 'completed' }));
+    server.on('GET /me/favourites', listOf([{ branchId: 'umeda' }]));
+    await launch('/book');
+    expect(screen.getAllByText(/店$/).map((name) => name.props.children)).toEqual(['渋谷店', '梅田店']);
+    await type('Search by name or place', 'shinjuku');
+    await press(/新宿店/);
+    expect(server.callsTo('GET /branches/:id/slots').at(-1)?.url).toBe('/branches/shinjuku/slots');
+  });
+
+  test('a change of branch keeps what that branch can offer', async () => {
+    await launch('/book?branchId=shibuya');
+    for (const name of ['Increase People', 'Increase Length']) await press(name);
+    await press(DAM, 'radio');
+    await press('Fri 15 Jan', 'radio');
+    await press(/Change branch/);
+    await type('Search by name or place', '新宿');
+    await press(/新宿店/);
+    expect(lastSlotQuery()).toEqual({ date: '2027-01-15', minutes: 75, partySize: 2 });
+  });
+
+  test("after midnight on the server's clock, the running business day is still on offer", async () => {
+    server.aheadOfPhoneMs = Date.parse('2027-01-14T00:10:00+09:00') - Date.now();
+    await launch('/book?branchId=shibuya');
+    expect(lastSlotQuery().date).toBe('2027-01-13');
+    expect(screen.getByText('After midnight (Thu 14 Jan)')).toBeVisible();
+    expect(screen.queryByRole('radio', { name: '21:00' })).toBeNull();
+    expect(screen.getByRole('radio', { name: 'Sat 13 Feb' })).toBeVisible();
+    expect(screen.queryByRole('radio', { name: 'Sun 14 Feb' })).toBeNull();
+  });
+
+  test('tells of another machine, the limits on minors and a missing price before confirming', async () => {
+    server.on('GET /branches/:id/estimate', {
+      ...ESTIMATE,
+      memberYen: null,
+      regularYen: null,
+      minorsNotice: true,
+    });
+    await launch('/book?branchId=shibuya');
+    await press(DAM, 'radio');
+    await review('21:30*');
+    expect(
+      screen.getByText(`No room with ${DAM} is free at this time, so your room has ${JOYSOUND}.`),
+    ).toBeVisible();
+    expect(screen.getByText(/guests under 18/)).toBeVisible();
+    expect(screen.getByText(/ask the branch for the price/)).toBeVisible();
+  });
+
+  test('warns that a booking inside the cut-off is final', async () => {
+    await launch('/book?branchId=shibuya');
+    await review('19:15');
+    expect(screen.getByText(/cannot be changed or cancelled afterwards/)).toBeVisible();
+  });
+
+  test('a retry after a lost reply carries the same key', async () => {
+    server.loseReply('POST /bookings');
+    await launch('/book?branchId=shibuya');
+    await review();
+    await press('Confirm booking');
+    expect(screen.getByText(/will not be done twice/)).toBeVisible();
+    server.on('POST /bookings', TONIGHT);
+    await press('Confirm booking');
+    expect(screen.getByText('Your room is booked')).toBeVisible();
+    expect(keysOf('POST /bookings')).toEqual(Array(2).fill(keysOf('POST /bookings')[0]));
+  });
+
+  test('a taken slot lists other times, and one of them is a new request', async () => {
+    const other = aSlot('2027-01-14T11:00');
+    server.refuse('POST /bookings', 'slot_taken', { alternatives: [other] });
+    await launch('/book?branchId=shibuya');
+    await review();
+    await press('Confirm booking');
+    await press(/Thu 14 Jan 11:00–12:00/);
+    expect(lastSlotQuery().date).toBe('2027-01-14');
+    await press('Confirm booking');
+    expect(server.callsTo('POST /bookings')[1]?.body.startAt).toBe(other.startAt);
+    expect(new Set(keysOf('POST /bookings')).size).toBe(2);
+  });
+
+  test.each([
+    ['too_many_bookings', /hold 3 bookings at a time/],
+    ['outside_hours', /outside the opening hours/],
+    ['already_booked', /already hold this booking/],
+    ['too_late', /start time has passed/],
+  ] as const)('words the refusal %s', async (code, words) => {
+    server.refuse('POST /bookings', code);
+    await launch('/book?branchId=shibuya');
+    await review();
+    await press('Confirm booking');
+    expect(screen.getByText(words)).toBeVisible();
+  });
+});
+
+describe('a booking that is held', () => {
+  test('is changed in the same form, prefilled', async () => {
+    holding(aBooking('2027-01-14T00:30', { partySize: 4, minutes: 90, machine: DAM }));
+    server.on('PATCH /bookings/:id', () => holding({ ...TONIGHT, status: 'changed' }));
+    await launch('/bookings/booking-1');
+    await press('Change');
+    expect(lastSlotQuery()).toEqual({
+      date: '2027-01-13',
+      minutes: 90,
+      partySize: 4,
+      machine: DAM,
+      bookingId: 'booking-1',
+    });
+    expect(screen.getByRole('radio', { name: '00:30' })).toBeChecked();
+    await review();
+    await press('Confirm change');
+    await press('Done');
+    expect(screen.getByText('Changed')).toBeVisible();
+    expect(server.callsTo('PATCH /bookings/:id')[0]?.headers['Idempotency-Key']).toBeTruthy();
+  });
+
+  test('is cancelled after a question, once however often it is tried', async () => {
+    holding(TONIGHT);
+    server.loseReply('POST /bookings/:id/cancel');
+    await launch('/bookings/booking-1');
+    await press('Cancel booking');
+    expect(keysOf('POST /bookings/:id/cancel')).toEqual([]);
+    await press('Yes, cancel it');
+    server.on('POST /bookings/:id/cancel', () => holding({ ...TONIGHT, status: 'cancelled' }));
+    await press('Yes, cancel it');
+    expect(screen.getByText('Cancelled')).toBeVisible();
+    expect(new Set(keysOf('POST /bookings/:id/cancel')).size).toBe(1);
+  });
+
+  test("closes to changes by the server's clock, while the screen is open", async () => {
+    holding(TONIGHT);
+    server.aheadOfPhoneMs = Date.parse(TONIGHT.changeDeadline) - Date.now();
+    await launch('/bookings/booking-1');
+    expect(button('Change')).toBeEnabled();
+    await pass(5000);
+    expect(screen.getByText(/close 30 minutes before the start/)).toBeVisible();
+    expect(button('Change')).toBeDisabled();
+    expect(button('Cancel booking')).toBeDisabled();
+  });
+
+  test('is not called a no-show when the party checked in meanwhile', async () => {
+    const late = holding(aBooking('2027-01-13T19:00'));
+    server.aheadOfPhoneMs = 14 * 60_000 + 50_000;
+    await launch('/bookings/booking-1');
+    await pass(5000);
+    holding({ ...late, status: 'checkedIn' });
+    await pass(10_000);
+    expect(screen.getByText('Checked in')).toBeVisible();
+  });
+
+  test.each(['16.4', '17.0'])(
+    'goes to the calendar, asking permission only on iOS before 17 (%s)',
+    async (version) => {
+      const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+      const ask = jest
+        .mocked(requestCalendarPermissionsAsync)
+        .mockClear()
+        .mockResolvedValue({ granted: true } as never);
+      jest.mocked(createEventInCalendarAsync).mockResolvedValue({ action: 'saved', id: '1' } as never);
+      holding(TONIGHT);
+      await launch('/bookings/booking-1');
+      await press('Add to calendar');
+      versionSpy.mockRestore();
+      expect(ask).toHaveBeenCalledTimes(Platform.OS === 'ios' && version === '16.4' ? 1 : 0);
+      expect(createEventInCalendarAsync).toHaveBeenLastCalledWith({
+        title: 'Karaoke at 渋谷店',
+        location: SHIBUYA.address,
+        notes: 'Booking number 12345678',
+        startDate: new Date('2027-01-13T12:00:00Z'),
+        endDate: new Date('2027-01-13T13:00:00Z'),
+        timeZone: 'Asia/Tokyo',
+      });
+      expect(screen.getByText('Added to your calendar')).toBeVisible();
+    },
+  );
+});
+
+describe('My Bookings', () => {
+  const shownNumbers = () => screen.getAllByText(/^\d{4} \d{4}$/).map((text) => text.props.children);
+
+  test('puts the soonest first, and a missed booking in the past', async () => {
+    holding(
+      aBooking('2027-01-20T19:00', { id: 'later', bookingNo: '33333333' }),
+      aBooking('2027-01-14T19:00', { id: 'sooner', bookingNo: '22222222', status: 'changed' }),
+      aBooking('2027-01-13T18:45', { id: 'missed', bookingNo: '11111111' }),
+    );
+    await launch('/bookings');
+    expect(shownNumbers()).toEqual(['2222 2222', '3333 3333']);
+    await press('Past 1', 'tab');
+    expect(screen.getByText('No-show')).toBeVisible();
+  });
+
+  test('reads older pages as the past is scrolled', async () => {
+    const done = (id: string) =>
+      aBooking('2026-05-01T19:00', { id, bookingNo: id.repeat(8), status: 'completed' });
+    server.on('GET /bookings', ({ query }) =>
+      query.cursor ? listOf([done('2')]) : listOf([done('1')], '200'),
+    );
+    await launch('/bookings');
+    await press(/^Past/, 'tab');
+    await pass(500);
+    expect(shownNumbers()).toEqual(['1111 1111', '2222 2222']);
+  });
+
+  test('shows from the cache offline, with every write disabled', async () => {
+    holding(TONIGHT);
+    await launch('/card');
+    await pass(2500);
+    server.line = 'down';
+    await relaunch('/bookings');
+    expect(button('Book a room')).toBeDisabled();
+    await press(/1234 5678/);
+    expect(screen.getByText('Booking, changing and cancelling need a connection.')).toBeVisible();
+    expect(button('Change')).toBeDisabled();
+  });
+});
