@@ -4,8 +4,8 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 const resolveByDefault = config.resolver.resolveRequest;
 const iconSubset = process.env.WEB_ICON_SUBSET;
 
-// Animated.FlatList and Animated.SectionList, which would put the whole list machinery ahead of the card.
-const UNUSED_ON_WEB = /^\.\/components\/Animated(Flat|Section)List$/;
+// Long lists are FlashLists. React Native's own would be downloaded ahead of the card, and never drawn.
+const UNUSED_ON_WEB = /^\..*\/(Animated(Flat|Section)List|VirtualizedList)$/;
 
 function replacementFor(name) {
   // Paper's default icon set is a 1.3 MB font. The app draws every icon from Ionicons.

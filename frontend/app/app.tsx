@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Toast } from '@/components/Toast';
 import { refreshCached } from '@/store/cache';
 import { useConnection } from '@/store/connection';
@@ -43,7 +44,11 @@ function BackgroundWork(): ReactElement | null {
     );
     return () => clearTimeout(timer);
   }, []);
-  return module && isSignedIn ? <module.VisitServices /> : null;
+  return module && isSignedIn ? (
+    <ErrorBoundary silent>
+      <module.VisitServices />
+    </ErrorBoundary>
+  ) : null;
 }
 
 export function App(): ReactElement | null {

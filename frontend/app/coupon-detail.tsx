@@ -76,7 +76,6 @@ export function CouponDetailScreen({ navigation, route }: ScreenProps<'CouponDet
 function Conditions({ coupon }: { coupon: MemberCoupon }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const terms = couponTerms(coupon, language);
   const period = { from: formatDate(coupon.validFrom, language), to: formatDate(coupon.validTo, language) };
   const branches =
     coupon.branchIds === 'all'
@@ -90,10 +89,7 @@ function Conditions({ coupon }: { coupon: MemberCoupon }): ReactElement {
       </Card>
       <Section title={t('coupons.terms')}>
         <Card>
-          {terms ? <Text>{terms}</Text> : null}
-          <Text variant="caption" muted>
-            {t('coupons.onePerBill')}
-          </Text>
+          <Text>{couponTerms(coupon, language) || t('coupons.onePerBill')}</Text>
         </Card>
       </Section>
     </>

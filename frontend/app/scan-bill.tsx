@@ -28,7 +28,7 @@ function ClaimSteps({ navigation, route }: ScreenProps<'ScanBill'>): ReactElemen
 
   if (!outcome) {
     return (
-      <Screen back title={t('claim.title')} scroll={false}>
+      <Screen back title={t('common.scanBill')} scroll={false}>
         <ClaimForm linkCode={linkCode} onOutcome={setOutcome} />
       </Screen>
     );
@@ -48,7 +48,7 @@ function ClaimSteps({ navigation, route }: ScreenProps<'ScanBill'>): ReactElemen
     </>
   );
   return (
-    <Screen back title={t('claim.title')} footer={footer}>
+    <Screen back title={t('common.scanBill')} footer={footer}>
       {'result' in outcome ? (
         <ClaimSuccess result={outcome.result} />
       ) : (

@@ -5,8 +5,14 @@ import { reportCrash } from '@/utils/crash-reports';
 import { i18n } from '@/utils/i18n';
 import { EmptyState } from './States';
 
+interface ErrorBoundaryProps {
+  /** For work without a face, which fails unseen. */
+  silent?: boolean;
+  children: ReactNode;
+}
+
 /** Wraps each screen, so that a fault in one leaves the card and the others usable. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: boolean }> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
@@ -19,6 +25,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasCrash
 
   override render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
+    if (this.props.silent) return null;
     return (
       <View style={styles.page}>
         <EmptyState

@@ -11,7 +11,7 @@ export function ScanBillButton({ kind }: Pick<ButtonProps, 'kind'>): ReactElemen
     <Button
       kind={kind}
       icon="scan"
-      label={t('claim.title')}
+      label={t('common.scanBill')}
       disabled={useIsOffline()}
       onPress={() => navigation.navigate('ScanBill')}
     />

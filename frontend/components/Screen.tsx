@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MAX_CONTENT_WIDTH, spacing } from '@/styles/theme';
 import { useAction } from '@/utils/use-action';
@@ -9,7 +10,7 @@ import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps extends HeaderProps {
-  /** Replaces the standard header, and holds the screen's level 1 heading. */
+  /** Replaces the standard header, holds the level 1 heading, and scrolls away with the content. */
   header?: ReactNode;
   /** False for a screen that brings its own list. It then gets no padding either. */
   scroll?: boolean;
@@ -31,26 +32,33 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  // On the web, a tab that is behind another would still take the keyboard's focus.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
   usePageTitle(headerProps.title);
   const refresh = useAction(async () => onRefresh?.());
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
-      <View style={[styles.top, { paddingTop: insets.top }]}>
-        <View style={styles.column}>{header ?? <Header {...headerProps} />}</View>
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, isCovered && styles.hidden]}>
+      <View style={[header ? styles.white : styles.top, { paddingTop: insets.top }]}>
+        <View style={styles.column}>{header ? null : <Header {...headerProps} />}</View>
       </View>
       <OfflineBanner />
       {scroll ? (
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content]}
+          contentContainerStyle={styles.grow}
           refreshControl={
             onRefresh && (
               <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.run} colors={[colors.brand]} />
             )
           }
         >
-          {children}
+          {header ? (
+            <View style={styles.top}>
+              <View style={styles.column}>{header}</View>
+            </View>
+          ) : null}
+          <View style={[styles.column, styles.grow, styles.content]}>{children}</View>
         </ScrollView>
       ) : (
         <View style={[styles.column, styles.fill]}>{children}</View>
@@ -67,9 +75,11 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  hidden: { display: 'none' },
   top: { borderBottomWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  grow: { flexGrow: 1 },
+  content: { gap: spacing.lg, padding: spacing.lg },
   fill: { flex: 1 },
   bottom: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

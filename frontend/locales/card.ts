@@ -13,9 +13,9 @@ export const card = defineMessages({
     mayBeExpired: '有効期限切れの可能性があります',
     hint: '受付やお会計の際に、スタッフにご提示ください。',
     spent: '{{branch}}で {{points}} を利用しました',
-    spentNext: '残高は {{balance}} です。レシートを読み取って、今回のポイントを受け取りましょう。',
+    spentNext: '残高は {{balance}} です。レシートを読み取ると、今回のポイントがたまります。',
     paid: '{{branch}}でのお会計が完了しました',
-    paidNext: 'レシートを読み取って、今回のポイントを受け取りましょう。',
+    paidNext: 'レシートを読み取ると、今回のポイントがたまります。',
     stuck: {
       maySpend: 'このコードで会員料金が適用されます。ポイントも、まだ少しの間ご利用いただけます。',
       pricingOnly:

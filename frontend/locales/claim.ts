@@ -2,7 +2,6 @@ import { defineMessages } from './define';
 
 export const claim = defineMessages({
   ja: {
-    title: 'レシートを読み取る',
     camera: {
       asking: 'レシートのQRコードを読み取るために、カメラの使用を許可してください。',
       aim: 'レシートのQRコードを枠に合わせてください',
@@ -65,7 +64,6 @@ export const claim = defineMessages({
     },
   },
   en: {
-    title: 'Scan Bill',
     camera: {
       asking: 'Allow the camera to read the QR code on your receipt.',
       aim: 'Aim at the QR code on your receipt',

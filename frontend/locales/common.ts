@@ -19,6 +19,8 @@ export const common = defineMessages({
     decrease: '{{label}}を減らす',
     increase: '{{label}}を増やす',
     showCard: '会員証を表示',
+    scanBill: 'レシートを読み取る',
+    balance: 'ポイント残高',
     language: '言語',
     points: '{{points}} pt',
     discard: {
@@ -55,6 +57,8 @@ export const common = defineMessages({
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',
     showCard: 'Show my card',
+    scanBill: 'Scan Bill',
+    balance: 'Balance',
     language: 'Language',
     points: '{{points}} pt',
     discard: {

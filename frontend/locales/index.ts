@@ -1,32 +1,18 @@
 import type { Language } from '@karaoke/domain/vocabulary';
 import { card } from './card';
-import { claim } from './claim';
 import { common } from './common';
-import { coupons } from './coupons';
 import { failures } from './failures';
-import { home } from './home';
-import { points } from './points';
-import { profile } from './profile';
-import { rank } from './rank';
-import { signIn } from './sign-in';
-import { visitSubjects } from './visit-subjects';
+import type { screenSubjects } from './screen-subjects';
 
-const subjects = {
-  card,
-  claim,
-  common,
-  coupons,
-  failures,
-  home,
-  points,
-  profile,
-  rank,
-  signIn,
-  ...visitSubjects,
-};
+/** What the card needs. The rest of the text is downloaded with the other screens. */
+export const cardSubjects = { card, common, failures };
 
-export type Messages = { [Subject in keyof typeof subjects]: (typeof subjects)[Subject]['ja'] };
+type AllSubjects = typeof cardSubjects & typeof screenSubjects;
 
-export function messagesIn(language: Language): Record<string, object> {
+export type Messages = { [Subject in keyof AllSubjects]: AllSubjects[Subject]['ja'] };
+
+export type Subjects = Record<string, Record<Language, object>>;
+
+export function messagesIn(language: Language, subjects: Subjects): Record<string, object> {
   return Object.fromEntries(Object.entries(subjects).map(([name, subject]) => [name, subject[language]]));
 }

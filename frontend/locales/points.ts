@@ -4,7 +4,6 @@ export const points = defineMessages({
   ja: {
     title: 'ポイント履歴',
     unit: 'ポイント',
-    balance: 'ポイント残高',
     worth: '1ポイント＝1円として、お会計に使えます。',
     negative: 'お会計の取り消しによりマイナスになっています。次に獲得するポイントで相殺されます。',
     expiring: '{{points}} の有効期限は{{date}}です',
@@ -29,7 +28,6 @@ export const points = defineMessages({
   en: {
     title: 'Points History',
     unit: 'points',
-    balance: 'Balance',
     worth: 'Each point takes ¥1 off a bill.',
     negative: 'A voided bill took your balance below zero. The next points that you earn make it up.',
     expiring: 'Use {{points}} by {{date}}',

@@ -19,6 +19,7 @@
         margin: 0;
         overflow: hidden;
         line-break: strict;
+        word-break: auto-phrase;
       }
       #root {
         display: flex;

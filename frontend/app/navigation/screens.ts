@@ -1,3 +1,5 @@
+import { screenSubjects } from '@/locales/screen-subjects';
+import { addSubjects } from '@/utils/i18n';
 import { CouponDetailScreen } from '../coupon-detail';
 import { CouponsScreen } from '../coupons';
 import { HomeScreen } from '../home';
@@ -10,6 +12,8 @@ import { WelcomeScreen } from '../sign-in/welcome';
 import { visitScreens } from './visit-screens';
 
 export { VisitServices } from './visit-screens';
+
+addSubjects(screenSubjects);
 
 /**
  * Every screen but the card, as one download. Metro loads what two downloads share up front,

@@ -30,7 +30,7 @@ export function CardFace({ member, children }: { member?: Member; children: Reac
           </Text>
           <View style={styles.pairs}>
             <Pair label={t('card.memberNo')} value={member.memberNo} />
-            <Pair label={t('points.balance')} value={pointsText(member.pointBalance)} />
+            <Pair label={t('common.balance')} value={pointsText(member.pointBalance)} />
           </View>
         </>
       )}

@@ -14,7 +14,7 @@ import { QrCode } from '../QrCode';
 import { Text } from '../Text';
 
 const MAX_QR_SIZE = 280;
-const MIN_QR_SIZE = 180;
+const MIN_QR_SIZE = 210;
 /** The page's gutters and the card's padding. */
 const SIDE_ROOM = 2 * (spacing.lg + spacing.xl);
 const HEIGHT_SHARE = 0.34;
@@ -30,9 +30,7 @@ export function RotatingCode({ token, now, isStuck }: RotatingCodeProps): ReactE
   const { t } = useTranslation();
   const language = useLanguage();
   const { width, height } = useWindowDimensions();
-  const size = Math.floor(
-    Math.min(MAX_QR_SIZE, width - SIDE_ROOM, Math.max(MIN_QR_SIZE, height * HEIGHT_SHARE)),
-  );
+  const size = Math.min(MAX_QR_SIZE, width - SIDE_ROOM, Math.max(MIN_QR_SIZE, height * HEIGHT_SHARE));
   const seconds = secondsToRotation(token, now);
   const mayBeExpired = cardStanding(token, now) === 'mayBeExpired';
 
@@ -44,7 +42,7 @@ export function RotatingCode({ token, now, isStuck }: RotatingCodeProps): ReactE
 
   return (
     <View style={styles.code}>
-      <QrCode value={token.token} label={t('card.qrLabel')} size={size} testID="card-qr" />
+      <QrCode value={token.token} label={t('card.qrLabel')} maxSize={size} testID="card-qr" />
       <View style={styles.below}>
         <Text variant="caption" muted centered testID="card-token" style={styles.figures}>
           {groupCode(token.token, ' ')}

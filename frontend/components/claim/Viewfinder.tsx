@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
   // The sheet's rounded corners overlap the lower edge.
   area: {
     flexGrow: 1,
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
@@ -127,6 +128,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     borderWidth: 3,
     borderColor: colors.brand,
+    // Dims all that lies outside the frame.
+    boxShadow: `0 0 0 600px ${colors.scrim}`,
   },
   hint: {
     overflow: 'hidden',

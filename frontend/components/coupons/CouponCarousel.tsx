@@ -32,20 +32,28 @@ export function CouponCarousel({
   const shape = isCramped ? 'stacked' : 'beside';
   const height = Math.ceil(TEXT_HEIGHT[shape] * textScale + PADDING_HEIGHT[shape]);
 
+  // A browser ends a drag with the mouse in a click, which must not open the coupon.
+  const isMoving = useRef(false);
+  function startTouch(): false {
+    isMoving.current = false;
+    return false;
+  }
+  function settle(position: number): void {
+    isMoving.current = false;
+    setIndex(position);
+  }
+  function open({ id }: MemberCoupon): void {
+    if (!isMoving.current) navigation.navigate('CouponDetail', { id });
+  }
+
   const slide = (coupon: MemberCoupon): ReactElement => (
     <View key={coupon.id} style={[styles.slide, { height }]}>
-      <CouponTicket
-        isTeaser
-        coupon={coupon}
-        today={today}
-        onPress={() => navigation.navigate('CouponDetail', { id: coupon.id })}
-        style={styles.fill}
-      />
+      <CouponTicket isTeaser coupon={coupon} today={today} onPress={() => open(coupon)} style={styles.fill} />
     </View>
   );
 
   return (
-    <View style={styles.bleed}>
+    <View style={styles.bleed} onStartShouldSetResponderCapture={startTouch}>
       {motion ? (
         <motion.Slides
           ref={carousel}
@@ -53,7 +61,8 @@ export function CouponCarousel({
           width={width}
           height={height}
           renderItem={slide}
-          onSettle={setIndex}
+          onMove={() => (isMoving.current = true)}
+          onSettle={settle}
         />
       ) : (
         coupons.slice(0, 1).map(slide)

@@ -15,7 +15,7 @@ export function CouponCode({ code }: { code: string }): ReactElement {
   useScannableScreen(useInFront());
   return (
     <View style={styles.code}>
-      <QrCode value={code} label={t('coupons.qrLabel')} size={240} testID="coupon-qr" />
+      <QrCode value={code} label={t('coupons.qrLabel')} maxSize={240} testID="coupon-qr" />
       <Text variant="code" centered selectable>
         {groupCode(code, ' ')}
       </Text>

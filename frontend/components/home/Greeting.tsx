@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from 'react-native-paper';
 import { colors, MIN_TOUCH_SIZE, spacing } from '@/styles/theme';
+import { useLayoutWidth } from '@/styles/use-layout-width';
 import { RankBadge } from '../rank/RankBadge';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -12,14 +13,15 @@ import { Touchable } from '../Touchable';
 export function Greeting({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCramped } = useLayoutWidth();
   const [initial = ''] = member.displayName;
   return (
     <View style={styles.bar}>
-      <View style={styles.words}>
-        <Text variant="caption" muted maxFontSizeMultiplier={1.4}>
+      <View style={isCramped ? styles.wordsAlone : styles.words}>
+        <Text variant="caption" muted>
           {t('home.hello')}
         </Text>
-        <Text variant="header" heading={1} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="header" heading={1}>
           {t('card.holder', { name: member.displayName })}
         </Text>
       </View>
@@ -50,12 +52,15 @@ export function Greeting({ member }: { member: Member }): ReactElement {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   words: { flex: 1 },
+  wordsAlone: { width: '100%' },
   rank: { justifyContent: 'center' },
   initial: { fontSize: 18, fontWeight: '700' },
 });

@@ -17,7 +17,7 @@ export function MemberFigures({
   const showHistory = (): void => navigation.navigate('PointsHistory');
   const figures = [
     {
-      label: t('points.balance'),
+      label: t('common.balance'),
       figure: formatNumber(pointBalance),
       note: t('points.unit'),
       onPress: showHistory,

@@ -9,6 +9,7 @@ interface SlidesProps<Item> {
   width: number;
   height: number;
   renderItem: (item: Item) => ReactElement;
+  onMove: () => void;
   onSettle: (index: number) => void;
   ref: Ref<CarouselRef>;
 }
@@ -24,6 +25,7 @@ export function Slides<Item>({
   width,
   height,
   renderItem,
+  onMove,
   onSettle,
   ref,
 }: SlidesProps<Item>): ReactElement {
@@ -37,6 +39,7 @@ export function Slides<Item>({
         itemSize={width}
         renderItem={({ item }) => renderItem(item)}
         onConfigurePanGesture={sidewaysOnly}
+        onScrollStart={onMove}
         onSnapToItem={onSettle}
         style={{ width, height }}
       />

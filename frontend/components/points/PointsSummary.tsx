@@ -25,7 +25,7 @@ export function BalanceBanner({ member: { pointBalance, nextExpiry } }: { member
   const language = useLanguage();
   return (
     <View accessible style={styles.banner}>
-      <Text variant="label">{t('points.balance')}</Text>
+      <Text variant="label">{t('common.balance')}</Text>
       <Text variant="figure" maxFontSizeMultiplier={1.5}>
         {pointsText(pointBalance)}
       </Text>

@@ -1,0 +1,112 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { device, netInfo, reportNetwork, setAppState } from '@/testing/device';
+import { launch, pass, press, relaunch } from '@/testing/launch';
+import { aMember } from '@/testing/records';
+import { server } from '@/testing/server';
+import { signOut } from '@/utils/sign-out';
+
+const BANNER = 'You are offline. Showing saved information.';
+
+async function savedText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+describe('the session', () => {
+  test('a token that cannot be decrypted leads to Welcome, and the cache goes with it', async () => {
+    await launch();
+    expect(await savedText()).toContain('hana@example.jp');
+    device.secretError = new Error('Could not decrypt the value');
+    await relaunch();
+    expect(await screen.findByLabelText('Email address')).toBeVisible();
+    expect(await savedText()).not.toContain('hana@example.jp');
+  });
+
+  test('a locked phone keeps its token, and reads it in the foreground', async () => {
+    device.secretError = new Error('User interaction is not allowed');
+    AppState.currentState = 'background';
+    await launch();
+    expect(device.secret).not.toBeNull();
+    expect(screen.queryByLabelText('Email address')).toBeNull();
+
+    device.secretError = null;
+    await setAppState('active');
+    expect(await screen.findByText('Hello,')).toBeVisible();
+  });
+
+  test('a 401 leads to Welcome and says why', async () => {
+    await launch('/card');
+    server.refuse('GET /me/card', 'unauthorized');
+    await pass(2000);
+    expect(await screen.findByLabelText('Email address')).toBeVisible();
+    expect(screen.getByText('Please sign in again.')).toBeVisible();
+    expect(device.secret).toBeNull();
+  });
+
+  test('signing out revokes the token, and an answer that comes later is not kept', async () => {
+    server.on('GET /me', () => new Promise((resolve) => setTimeout(resolve, 3000, aMember())));
+    await launch();
+    await act(signOut);
+    await pass(4000);
+    expect(server.callsTo('POST /auth/sign-out')[0]?.headers.Authorization).toBe('Bearer session-token');
+    expect(await savedText()).not.toMatch(/hana|card-token/i);
+  });
+});
+
+describe('the connection', () => {
+  test('a silent server counts as offline after 10 s, with the cached figures', async () => {
+    await launch();
+    server.line = 'silent';
+    await relaunch();
+    await pass(9500);
+    expect(screen.queryByText(BANNER)).toBeNull();
+    await pass(500);
+    expect(screen.getByText(BANNER)).toBeVisible();
+    expect(screen.getByText('500')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Scan Bill' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Book a room' })).toBeDisabled();
+  });
+
+  test('airplane mode shows the banner at once, and it goes by itself', async () => {
+    await launch();
+    server.line = 'down';
+    await reportNetwork(false);
+    expect(await screen.findByText(BANNER)).toBeVisible();
+
+    server.line = 'up';
+    server.on('GET /me', aMember({ pointBalance: 640 }));
+    await pass(3000);
+    expect(screen.queryByText(BANNER)).toBeNull();
+    expect(screen.getByText('640')).toBeVisible();
+  });
+
+  test('a failing server leaves the saved figures up, marked, with a retry', async () => {
+    await launch();
+    server.refuse('GET /me', 'server_error');
+    await relaunch();
+    expect(screen.getByText('500')).toBeVisible();
+    expect(screen.getByText(/^Could not refresh/)).toBeVisible();
+
+    server.on('GET /me', aMember());
+    await press('Try again');
+    expect(screen.queryByText(/^Could not refresh/)).toBeNull();
+  });
+
+  test('NetInfo asks no host but ours', async () => {
+    await launch();
+    expect(netInfo.configure).toHaveBeenCalledWith(
+      expect.objectContaining({ reachabilityUrl: 'http://localhost:3000/healthz' }),
+    );
+  });
+});
+
+test('a screen that crashes leaves the card usable', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  server.on('GET /me/notices', { unclaimedBills: [], nextBooking: {} as never });
+  await launch();
+  expect(await screen.findByText('Something went wrong')).toBeVisible();
+  await press('Card', 'tab');
+  expect(screen.getByTestId('card-qr')).toBeVisible();
+  logged.mockRestore();
+});
