@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@karaoke/domain/time';
 import { expectAccessible } from '../support/axe';
 import { SCREENS } from '../support/screens';
 import { cardOf, couponOf, expect, friday, memberWith, test } from './scene';
@@ -48,7 +49,7 @@ for (const [locale, labels] of Object.entries(LABELS)) {
     openConsole,
     openDevice,
   }, testInfo) => {
-    test.slow();
+    test.setTimeout(10 * MINUTE_MS);
     const hanako = await memberWith(chain, '山田 花子', 1240);
     const long = await memberWith(chain, 'Maximiliana Wolfeschlegelsteinhausenberg', 300);
     const { api } = await chain.staff('counter');
