@@ -1,6 +1,7 @@
 import { type BranchProblem, branchProblems, type BranchRecord } from '../branch';
 import { staysOpen } from '../business-day';
 import type { Fault } from '../contract/fault';
+import { BRANCH } from '../limits';
 import type { Period } from '../rooms';
 import { type Instant, toIso } from '../time';
 import { repeatsIn } from './faults';
@@ -35,7 +36,7 @@ function faultOf({ hours, rooms, prices }: BranchRecord, problem: BranchProblem)
         value: problem.room,
       };
     case 'too_many_free_times':
-      return { ...problem, field: 'prices' };
+      return { ...problem, field: 'prices', limit: BRANCH.maxFreeTimeRowsPerDayType };
     default: {
       const edge = problem.kind === 'price_gap' ? 'bandEnd' : 'bandStart';
       const index = prices.findLastIndex(
