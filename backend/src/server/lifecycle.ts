@@ -24,8 +24,8 @@ export async function listen(app: FastifyInstance, host: string, port: number): 
   return (app.server.address() as AddressInfo).port;
 }
 
-/** Never runs `work` twice at once. The function returned stops it and waits for a run in progress. */
-function schedule(log: FastifyBaseLogger, work: () => Promise<void>): () => Promise<void> {
+/** Runs `work` every minute, never twice at once. The function returned stops it and waits for a run in progress. */
+export function schedule(log: FastifyBaseLogger, work: () => Promise<void>): () => Promise<void> {
   let run: Promise<void> | undefined;
   const job = new Cron('* * * * *', { protect: true }, async () => {
     run = work().catch((err: unknown) => log.error({ err }, 'scheduled work failed'));

@@ -25,8 +25,11 @@ function describeError(error: unknown): Record<string, unknown> {
   };
 }
 
-/** JSON lines with no token, code or personal data. */
-export function createLogger(level: string, destination?: DestinationStream): FastifyBaseLogger {
+/** JSON lines with no token, code or personal data. By default no request waits for its line to be written. */
+export function createLogger(
+  level: string,
+  destination: DestinationStream = pino.destination({ sync: false }),
+): FastifyBaseLogger {
   return pino(
     {
       level,
