@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { itemsYenOf } from '@karaoke/domain/bill-total';
-import type { BillInput } from '@karaoke/domain/contract';
+import type { BillInput, RouteRequest } from '@karaoke/domain/contract';
 import { BILL } from '@karaoke/domain/limits';
-import { invalid } from '@karaoke/domain/refusal';
+import { invalid, Refusal } from '@karaoke/domain/refusal';
 import { editStays, endStays } from '@karaoke/domain/stays';
 import type { Instant } from '@karaoke/domain/time';
 import { releaseHold } from '../bookings/holds';
@@ -70,9 +71,10 @@ export async function editBill(
   tx: Transaction,
   till: Till,
   id: string,
-  edit: Partial<BillInput>,
+  { itemsBefore, ...edit }: RouteRequest<'PATCH /counter/bills/:id'>['body'],
 ): Promise<void> {
   const { bill } = await lockOpenBill(tx, till, id);
+  if (itemsBefore && !isDeepStrictEqual(itemsBefore, bill.items)) throw new Refusal('edit_conflict');
   updateBill(tx, await seatIfMoved(tx, bill, edit, till.now));
 }
 

@@ -203,6 +203,16 @@ describe('the bill', () => {
     });
   });
 
+  test("an edit from a till that has not seen another's item is refused", async () => {
+    const bill = await chain.openBill(100);
+    const add = (name: string) => {
+      const body = { itemsBefore: bill.items, items: [...bill.items, { name, priceYen: 500, quantity: 1 }] };
+      return chain.counter.attempt('PATCH /counter/bills/:id', { params: bill, body });
+    };
+    expect((await add('ビール')).body.totalYen).toBe(600);
+    expect((await add('ポテト')).body.code).toBe('edit_conflict');
+  });
+
   test('the rest is paid by a mix of tenders, with change', async () => {
     const { params, body } = chain.payment(await chain.openBill(6000));
     const mix = { ...body, otherTenders: [{ tender: 'card' as const, yen: 2500 }] };

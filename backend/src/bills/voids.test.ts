@@ -16,6 +16,7 @@ test('a void refunds once', async () => {
   const bill = await chain.spend(guest, 300);
   expect(await chain.void(bill)).toMatchObject({ status: 'voided', voided: { reason: '誤会計' } });
   await expect(chain.void(bill)).rejects.toThrow('already_voided');
+  await expect(correct(bill)).rejects.toThrow('already_voided');
   expect(await chain.balanceOf(guest)).toBe(500);
   expect((await guest.call('GET /me/points', { query: { type: 'adjust' } })).items).toMatchObject([
     { points: 300, balance: 500, cause: 'void' },

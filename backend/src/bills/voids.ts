@@ -20,7 +20,6 @@ import {
   savePart,
   type Till,
   updateBill,
-  wasPaid,
 } from './records';
 import { reasonToKeep } from './reasons';
 import { bills } from './tables';
@@ -70,11 +69,12 @@ export async function correctBill(
 ): Promise<BillRow> {
   const locked = await lockBillAndAccounts(tx, till, billId);
   const { bill, participants } = locked;
-  if (!wasPaid(bill)) throw new Refusal('bill_not_paid');
   const earlierCopy = await findCopy(tx, bill);
   if (earlierCopy) throw new Refusal('already_corrected', earlierCopy);
+  // A voided bill has been refunded, so a copy would count money as paid that is no longer in the till.
+  requirePaid(bill);
   const reason = await reasonToKeep(tx, bill, typedReason);
-  if (bill.status === 'paid') await voidLocked(tx, till, locked, reason);
+  await voidLocked(tx, till, locked, reason);
 
   const copy = {
     ...blankBill(randomUUID(), bill.branchId, bill.stays),

@@ -1,3 +1,4 @@
+import { ApiError } from '@karaoke/client/api';
 import type { Bill, RouteInput } from '@karaoke/domain/contract';
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -26,7 +27,11 @@ export function patchBill(id: string, body: BillChange): Promise<Bill> {
 
 /** An edit replaces a whole list, so it starts from the bill as it is now, with what other tills added. */
 export async function reviseBill(id: string, change: (current: Bill) => BillChange): Promise<Bill> {
-  return patchBill(id, change(await api('GET /counter/bills/:id', { params: { id } })));
+  const current = await api('GET /counter/bills/:id', { params: { id } });
+  return patchBill(id, { ...change(current), itemsBefore: current.items }).catch((error: unknown) => {
+    if (error instanceof ApiError && error.code === 'edit_conflict') return reviseBill(id, change);
+    throw error;
+  });
 }
 
 /** One key for as long as a dialog is open, so that pressing again after a lost reply does nothing twice. */

@@ -150,8 +150,12 @@ export const counterRoutes = {
   'PATCH /counter/bills/:id': {
     ...billCall,
     summary: 'Edit an open bill: guests, times, room, planned length or items',
-    body: BillInput.partial(),
-    refusals: [...NOT_OPEN, 'room_taken'],
+    body: BillInput.partial().extend({
+      itemsBefore: BillInput.shape.items.describe(
+        'The items that the till last saw; refused if they have changed since',
+      ),
+    }),
+    refusals: [...NOT_OPEN, 'room_taken', 'edit_conflict'],
   },
   'DELETE /counter/bills/:id': {
     summary: 'Discard an open bill',
@@ -208,11 +212,11 @@ export const counterRoutes = {
   },
   'POST /counter/bills/:id/correction': {
     ...billCall,
-    summary: 'Void a bill, unless it is voided already, and answer with a filled-in open copy',
+    summary: 'Void a paid bill, and answer with a filled-in open copy',
     access: 'manager',
     body: z.object({ reason: Reason }),
     idempotencyKey: 'optional',
-    refusals: ['already_corrected', 'bill_not_paid'],
+    refusals: ['already_corrected', 'already_voided', 'bill_not_paid'],
   },
   'PUT /counter/bills/:id/places': {
     ...billCall,

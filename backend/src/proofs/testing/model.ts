@@ -200,6 +200,7 @@ export class Visit {
 
   correct(now: number) {
     if (this.copy) return 'already_corrected';
+    if (this.status === 'voided') return 'already_voided';
     this.void(now);
     this.copy = Object.assign(new Visit(this.itemsYen, this.guests), {
       listed: new Map(this.members.map((person) => [person, 0])),
