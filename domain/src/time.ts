@@ -14,21 +14,31 @@ export const DAY_MS = 24 * HOUR_MS;
 export const DAY_MINUTES = 24 * 60;
 const OFFSET_MS = 9 * HOUR_MS;
 
-function wallClock(at: Instant): string {
-  return new Date(at + OFFSET_MS).toISOString();
+/** A date whose UTC fields show Japan's. Reading them is several times as quick as `toISOString`. */
+function wallClock(at: Instant): Date {
+  return new Date(at + OFFSET_MS);
+}
+
+function twoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
 }
 
 /** ISO 8601 with Japan's offset. */
 export function toIso(at: Instant): string {
-  return wallClock(at).replace(/(\.000)?Z$/, '+09:00');
+  const clock = wallClock(at);
+  const ms = clock.getUTCMilliseconds();
+  const fraction = ms === 0 ? '' : `.${`${ms}`.padStart(3, '0')}`;
+  return `${dateOf(at)}T${timeOf(at)}:${twoDigits(clock.getUTCSeconds())}${fraction}+09:00`;
 }
 
 export function dateOf(at: Instant): IsoDate {
-  return wallClock(at).slice(0, 10);
+  const clock = wallClock(at);
+  return `${clock.getUTCFullYear()}-${twoDigits(clock.getUTCMonth() + 1)}-${twoDigits(clock.getUTCDate())}`;
 }
 
 export function timeOf(at: Instant): TimeOfDay {
-  return wallClock(at).slice(11, 16);
+  const clock = wallClock(at);
+  return `${twoDigits(clock.getUTCHours())}:${twoDigits(clock.getUTCMinutes())}`;
 }
 
 export function minuteOfDay(at: Instant): number {

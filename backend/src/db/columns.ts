@@ -1,10 +1,10 @@
-import type { Instant } from '@karaoke/domain/time';
+import { type Instant, toIso } from '@karaoke/domain/time';
 import { type Param, sql } from 'drizzle-orm';
 import { customType, type PgCustomColumnBuilder, type ConvertCustomConfig } from 'drizzle-orm/pg-core';
 
 // Drizzle hands a prepared statement's nulls to `toDriver` too.
 function toTimestamp(at: Instant | null): string | null {
-  return at === null ? null : new Date(at).toISOString();
+  return at === null ? null : toIso(at);
 }
 
 export const instant = customType<{ data: Instant; driverData: string | null }>({
@@ -14,7 +14,7 @@ export const instant = customType<{ data: Instant; driverData: string | null }>(
 });
 
 /** An instant to compare a column with in a prepared statement, where drizzle does not know the type. */
-export function timestamp(at: Instant): Param {
+export function timestamp(at: Instant | null): Param {
   return sql.param(at, { mapToDriverValue: toTimestamp });
 }
 
