@@ -1,3 +1,4 @@
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { useChain } from '../testing/chain';
 
@@ -52,4 +53,19 @@ test('favouriting and unfavouriting can be repeated', async () => {
   for (const id of ['tokyo-01', 'tokyo-01'])
     await guest.call('DELETE /me/favourites/:id', { params: { id } });
   expect((await guest.call('GET /me/favourites')).items).toEqual([{ branchId: 'shibuya' }]);
+});
+
+test('the whole list comes compressed to a caller who can take that', async () => {
+  const list = (encodings: string) =>
+    chain.standIn.app.inject({ url: '/api/v1/branches', headers: { 'accept-encoding': encodings } });
+  const [plain, gzip, brotli] = await Promise.all([list('deflate'), list('gzip, br;q=0'), list('gzip, br')]);
+  expect([plain, gzip, brotli].map(({ headers }) => headers['content-encoding'])).toEqual([
+    undefined,
+    'gzip',
+    'br',
+  ]);
+  expect(plain.json().items).toHaveLength(360);
+  expect(gunzipSync(gzip.rawPayload).toString()).toBe(plain.body);
+  expect(brotliDecompressSync(brotli.rawPayload).toString()).toBe(plain.body);
+  expect(brotli.rawPayload.length).toBeLessThan(plain.rawPayload.length / 10);
 });

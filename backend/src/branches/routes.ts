@@ -1,11 +1,12 @@
 import { type BranchRecord, machineModelsOf } from '@karaoke/domain/branch';
 import { searchBranches } from '@karaoke/domain/branch-search';
-import type { Branch } from '@karaoke/domain/contract';
+import type { Branch, RouteResponse } from '@karaoke/domain/contract';
 import { BOOKING } from '@karaoke/domain/limits';
 import { and, eq } from 'drizzle-orm';
 import { branchIn, type Catalog } from '../catalog/catalog';
 import { query, wholeRow } from '../db/statements';
 import type { Handlers } from '../http/call';
+import { packed } from '../http/packed';
 import { whole } from '../http/records';
 import { favourites } from './tables';
 
@@ -27,13 +28,15 @@ function branchView({ rooms, prices, menu, fridayIsWeekend, ...branch }: BranchR
   return { ...branch, machineModels: machineModelsOf(rooms), roomCount: rooms.length };
 }
 
-const directories = new WeakMap<Catalog, Branch[]>();
+type Directory = RouteResponse<'GET /branches'>;
+
+const directories = new WeakMap<Catalog, Directory>();
 
 /** A branch without rooms is not open yet, or has closed. */
-function directoryOf(catalog: Catalog): Branch[] {
+function directoryOf(catalog: Catalog): Directory {
   const directory =
     directories.get(catalog) ??
-    [...catalog.branches.values()].filter(({ rooms }) => rooms.length > 0).map(branchView);
+    packed(whole([...catalog.branches.values()].filter(({ rooms }) => rooms.length > 0).map(branchView)));
   directories.set(catalog, directory);
   return directory;
 }
@@ -41,7 +44,11 @@ function directoryOf(catalog: Catalog): Branch[] {
 export const branchHandlers = {
   'GET /chain': ({ catalog }) => ({ name: catalog.settings.name }),
 
-  'GET /branches': ({ catalog, query }) => whole(searchBranches(directoryOf(catalog), query)),
+  'GET /branches': ({ catalog, query }) => {
+    const directory = directoryOf(catalog);
+    const matching = searchBranches(directory.items, query);
+    return matching.length === directory.items.length ? directory : whole(matching);
+  },
 
   'GET /branches/:id': ({ catalog, params }) => {
     const branch = branchIn(catalog, params.id);

@@ -35,7 +35,7 @@ export class Batch extends pg.Query {
   onEnd?: (error?: Error) => void;
 
   constructor() {
-    super({ text: '' });
+    super('');
   }
 
   get size(): number {

@@ -68,7 +68,7 @@ export type Admit = (access: Access, token: string | undefined) => Promise<Admis
 
 export type Call<Name extends RouteName> = Context &
   RouteRequest<Name> &
-  Callers[Routes[Name]['access']] & { once: Once; ip: string };
+  Callers[Routes[Name]['access']] & { once: Once; ip: () => string };
 
 export type Handlers = {
   [Name in RouteName]: (call: Call<Name>) => RouteResponse<Name> | Promise<RouteResponse<Name>>;

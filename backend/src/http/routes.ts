@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import type { Admission, Admit, Handlers } from './call';
 import { type KeyedRequest, onceFor } from './idempotency';
 import { schemaOf } from './openapi';
+import { payloadOf } from './packed';
 
 export const API_PREFIX = '/api/v1';
 const MAX_KEY_LENGTH = 200;
@@ -69,10 +70,10 @@ export function registerRoutes(
           query,
           body,
           once,
-          ip: request.ip,
+          ip: () => request.ip,
           ...caller,
         });
-        return route.response ? reply.code(route.status ?? 200).send(answer) : reply.code(204).send();
+        return route.response ? payloadOf(answer, reply.code(route.status ?? 200)) : reply.code(204).send();
       },
     });
   }

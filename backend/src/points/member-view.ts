@@ -21,5 +21,15 @@ export function standingAt({ catalog, now }: Moment, account: Account): Standing
 }
 
 export function memberView(moment: Moment, profile: Profile, account: Account): Member {
-  return { ...profile, createdAt: toIso(profile.createdAt), ...standingAt(moment, account) };
+  const { id, email, displayName, phone, birthDate, memberNo, createdAt } = profile;
+  return {
+    id,
+    email,
+    displayName,
+    phone,
+    birthDate,
+    memberNo,
+    createdAt: toIso(createdAt),
+    ...standingAt(moment, account),
+  };
 }
