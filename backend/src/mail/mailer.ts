@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 
 const SMTP_WAIT_MS = 4000;
+const SMTP_CONNECTIONS = 32;
 
 export interface Mail {
   /** As SMTP needs it: see `mailboxOf`. */
@@ -18,6 +19,9 @@ export interface Mailer {
 export function smtpMailer(url: string, fromAddress: string): Mailer {
   const transport = createTransport({
     url,
+    // Greeting, TLS and sign-in take longer than sending does.
+    pool: true,
+    maxConnections: SMTP_CONNECTIONS,
     connectionTimeout: SMTP_WAIT_MS,
     greetingTimeout: SMTP_WAIT_MS,
     socketTimeout: 2 * SMTP_WAIT_MS,
