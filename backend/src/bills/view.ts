@@ -27,7 +27,7 @@ function isoOrNull(at: Instant | null): string | null {
   return at === null ? null : toIso(at);
 }
 
-function plannedEndOf({ stays, plannedMinutes }: BillRow): string | null {
+function plannedEndOf({ stays, plannedMinutes }: Pick<BillRow, 'stays' | 'plannedMinutes'>): string | null {
   return plannedMinutes === null ? null : toIso(stays[0].startedAt + plannedMinutes * MINUTE_MS);
 }
 
@@ -128,7 +128,12 @@ export function billView(context: Context, { bill, participants }: LoadedBill): 
   };
 }
 
-export function billSummary(context: Context, bill: BillRow, parts: readonly Pricing[]): BillSummary {
+type Listed = Pick<
+  BillRow,
+  'id' | 'status' | 'stays' | 'roomId' | 'plannedMinutes' | 'correctionOfId' | 'visitedAt' | 'claimCode'
+>;
+
+export function billSummary(bill: Listed, totalYen: number, memberCount: number): BillSummary {
   return {
     id: bill.id,
     status: bill.status,
@@ -137,10 +142,11 @@ export function billSummary(context: Context, bill: BillRow, parts: readonly Pri
     startedAt: toIso(bill.stays[0].startedAt),
     plannedEndAt: plannedEndOf(bill),
     checkedOut: bill.stays[0].endedAt !== null,
-    totalYen: totalOf(context, bill, parts).totalYen,
-    memberCount: parts.filter(({ listed }) => listed).length,
+    totalYen,
+    memberCount,
     isCorrection: bill.correctionOfId !== null,
-    ...(wasPaid(bill) && { visitedAt: toIso(bill.visitedAt), claimCode: bill.claimCode }),
+    visitedAt: isoOrNull(bill.visitedAt) ?? undefined,
+    claimCode: bill.claimCode ?? undefined,
   };
 }
 
