@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@karaoke/domain/time';
+import { DAY_MS, MINUTE_MS } from '@karaoke/domain/time';
 import { describe, expect, test } from 'vitest';
 import type { Caller } from '../testing/caller';
 import type { Guest } from '../testing/chain';
@@ -49,9 +49,11 @@ describe('spending', () => {
     for (const holder of guests) {
       const runners = [claim(holder, await chain.paidBill(0))];
       for (const order of [guests, guests.toReversed()]) {
-        await chain.advance(60_000);
         const bill = await chain.openBill(1000);
-        for (const guest of order) await chain.scanCard(bill, guest);
+        for (const guest of order) {
+          await chain.advance(MINUTE_MS);
+          await chain.scanCard(bill, guest);
+        }
         runners.push(pay(bill, ...order.map((guest): [Guest, number] => [guest, 100])));
       }
       expect(tally((await track.pausingAfter(1, runners))!)).toEqual({ ok: 3 });

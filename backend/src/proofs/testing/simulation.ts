@@ -10,7 +10,7 @@ const MEMBERS = 4;
 /** Answers with the members whom it may have touched. */
 type Step = (twins: Twins, dice: Dice) => Promise<Person[]>;
 
-const price = (dice: Dice) => dice.between(0, 9999) * dice.pick([0, 1, 1, 3, 9, 23]) + dice.between(0, 99);
+const price = (dice: Dice) => dice.between(0, 9999) * dice.pick([0, 1, 1, 3, 9, 41]) + dice.between(0, 99);
 
 /** Mostly one of the last few, so that claims are in time and voids meet points that are still alive. */
 function pickVisit(visits: Visit[], dice: Dice) {
@@ -45,7 +45,8 @@ const newVisit: Step = async (twins, dice) => {
     await (dice.chance(85) ? twins.scanCard(visit, person) : twins.typeNumber(visit, person));
   }
   const grants = dice.pick(twins.people).usableGrants(twins.chain.now);
-  if (grants.length > 0 && dice.chance(40)) await twins.scanCoupon(visit, dice.pick(grants));
+  const onAnotherBill = grants.find((grant) => twins.visits('open').some(({ coupon }) => coupon === grant));
+  if (grants.length > 0 && dice.chance(40)) await twins.scanCoupon(visit, onAnotherBill ?? dice.pick(grants));
   return dice.chance(85) ? checkOut(twins, visit, dice) : [];
 };
 
@@ -80,11 +81,16 @@ const correctBill = onVisit(['paid', 'voided'], async (twins, visit, dice) => {
   if (dice.chance(80)) await checkOut(twins, visit.copy, dice);
 });
 
-/** At the last moment of a claim window, or just after it. */
-const deadlineClaim = onVisit(['paid'], async (twins, visit, dice) => {
-  await twins.chain.setClock(Math.max(twins.chain.now, visit.paidAt + CLAIM_WINDOW + dice.between(0, 1)));
-  await twins.claim(visit, dice.pick(twins.people));
-});
+/** At the last moment of a claim window, and just after it. */
+const deadlineClaims: Step = async (twins, dice) => {
+  const visit = await twins.open(price(dice), 2);
+  await twins.pay(visit, new Map());
+  for (const late of [0, 1]) {
+    await twins.chain.setClock(visit.paidAt + CLAIM_WINDOW + late);
+    await twins.claim(visit, dice.pick(twins.people));
+  }
+  return visit.everyone;
+};
 
 const adjust: Step = async (twins, dice) => {
   const person = dice.pick(twins.people);
@@ -134,7 +140,7 @@ const WEIGHTS: [Step, number][] = [
   [adjust, 4],
   [waitForExpiry, 4],
   [readHistory, 3],
-  [deadlineClaim, 2],
+  [deadlineClaims, 2],
   [replaceMember, 1],
 ];
 const STEPS = WEIGHTS.flatMap(([step, weight]) => Array<Step>(weight).fill(step));
