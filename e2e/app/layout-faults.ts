@@ -17,7 +17,9 @@ function findClippedText(): string[] {
     const slack = parseFloat(getComputedStyle(element).fontSize) / 3;
     let canScrollDown = false;
     for (let box: Element | null = element; box; box = box.parentElement) {
-      const { overflowY, display } = getComputedStyle(box);
+      const { overflowX, overflowY, display } = getComputedStyle(box);
+      const scrollsSideways = overflowX === 'auto' && overflowY === 'hidden';
+      if (scrollsSideways) break;
       canScrollDown ||= overflowY === 'auto' || overflowY === 'scroll';
       if (display === 'contents') continue;
       const { left, right, top, bottom, height } = box.getBoundingClientRect();

@@ -1,19 +1,8 @@
 import { DAY_MS } from '@karaoke/domain/time';
 import type { Page } from '@playwright/test';
-import { expectAccessible } from '../support/axe';
 import type { Chain } from '../support/chain';
 import { expect, test } from '../support/test';
-import { layoutFaults } from './layout-faults';
-
-const LONG_NAME = 'Wolfeschlegelsteinhausen 寿限無寿限無五劫の擦り切れ海砂';
-const VERBATIM = [LONG_NAME, '渋谷店', '日本語', 'English', /\S+@\S+/g];
-
-const DEVICES = [
-  { width: 320, height: 568, textPx: 16 },
-  { width: 390, height: 844, textPx: 16 },
-  { width: 430, height: 932, textPx: 16 },
-  { width: 320, height: 568, textPx: 24 },
-];
+import { DEVICES, inspector, LONG_NAME } from './inspector';
 
 const WORDS = {
   en: {
@@ -43,31 +32,16 @@ async function payFortune(chain: Chain) {
 }
 
 for (const language of ['ja', 'en'] as const) {
-  for (const { textPx, ...viewport } of DEVICES) {
+  for (const screen of DEVICES) {
+    const { viewport, textPx } = screen;
     const words = WORDS[language];
     const device = { locale: language, viewport, permissions: ['camera'], path: '/healthz' };
-
-    /** Sets the browser's text size, and returns the check of one screen. Its picture is kept with the test's output. */
-    async function inspector(page: Page) {
-      const browser = await page.context().newCDPSession(page);
-      await browser.send('Page.setFontSizes', { fontSizes: { standard: textPx } });
-      return async (name: string, readyWhen: ReturnType<Page['locator']>) => {
-        await expect(readyWhen.filter({ visible: true }).first()).toBeVisible();
-        await expect(page.getByRole('progressbar')).toHaveCount(0);
-        if (viewport.width === 390) await expectAccessible(page);
-        await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-        await expect.soft
-          .poll(() => layoutFaults(page, language, VERBATIM), { message: name, timeout: 5000 })
-          .toEqual([]);
-      };
-    }
 
     test.describe(`${language}, ${viewport.width} wide, ${textPx} px text`, () => {
       test('signing up is whole, translated and accessible', async ({ chain, openApp }) => {
         const page = await openApp(null, device);
-        const inspect = await inspector(page);
         const { name } = await chain.api()('GET /chain');
-        VERBATIM.push(name);
+        const inspect = await inspector(page, language, screen, [name]);
         await page.goto('/claim/AB1C2D3E4FG0');
         await inspect('welcome', page.getByRole('heading', { name }));
 
@@ -91,7 +65,7 @@ for (const language of ['ja', 'en'] as const) {
         await chain.advanceClock(345 * DAY_MS);
         const { claimCode } = await payFortune(chain);
         const page = await openApp(guest, device);
-        const inspect = await inspector(page);
+        const inspect = await inspector(page, language, screen, ['渋谷店']);
         const visit = async (path: string, name: string, readyWhen: ReturnType<Page['locator']>) => {
           await page.goto(path);
           await inspect(name, readyWhen);

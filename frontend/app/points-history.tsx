@@ -18,7 +18,12 @@ export function PointsHistoryScreen(): ReactElement {
   const [filter, setFilter] = useState<EntryType | 'all'>('all');
   const member = useQuery('GET /me');
   const totals = useQuery('GET /me/points/totals');
-  const { newest, entries, hasMore, loadMore } = usePointEntries(filter === 'all' ? undefined : filter);
+  const {
+    newest,
+    items: entries,
+    hasMore,
+    loadMore,
+  } = usePointEntries(filter === 'all' ? undefined : filter);
   const queries = [member, totals, newest];
 
   const header = (

@@ -1,4 +1,4 @@
-import type { Booking, BranchDetail, Slot } from '@karaoke/domain/contract';
+import type { Booking, BranchDetail, RouteName, Slot } from '@karaoke/domain/contract';
 import { MINUTE_MS, toIso } from '@karaoke/domain/time';
 import { listOf } from './records';
 import { server } from './server';
@@ -96,6 +96,18 @@ export function aBooking(start: string, changes: Partial<Booking> = {}): Booking
     updatedAt: '2027-01-12T12:00:00+09:00',
     ...changes,
   };
+}
+
+export const TONIGHT = aBooking('2027-01-13T21:00');
+
+/** Makes these the member's bookings, and returns the first. */
+export function holding(...bookings: Booking[]) {
+  server.on('GET /bookings', listOf(bookings));
+  return bookings[0]!;
+}
+
+export function keysOf(route: RouteName) {
+  return server.callsTo(route).map(({ headers }) => headers['Idempotency-Key']);
 }
 
 export function serveBranches(branches = [SHIBUYA, SHINJUKU, UMEDA]) {

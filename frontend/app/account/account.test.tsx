@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { setAppState } from '@/testing/device';
 import { launch, pass, press, type } from '@/testing/launch';
 import { centre, expoNotifications, tapNotification } from '@/testing/notifications';
 import { aCoupon, aMember, listOf, SILVER_PERK } from '@/testing/records';
 import { server } from '@/testing/server';
-import { aBooking, serveBranches, serveDeviceSettings } from '@/testing/visits';
-
-const TONIGHT = aBooking('2027-01-13T21:00');
+import { serveBranches, serveDeviceSettings, TONIGHT } from '@/testing/visits';
 
 const toggle = (name: string) => screen.getByLabelText(name);
 const shownBodies = () => centre.shown.map(({ content }) => content.body);
@@ -115,7 +114,8 @@ describe('notifications', () => {
     server.refuse('PUT /me/device-settings', 'unavailable');
     await setToggle('New coupons', false);
     expect(screen.getByText(/^The service is busy/)).toBeVisible();
-    expect(toggle('New coupons')).toBeChecked();
+    // Each platform's switch has its own name for its state.
+    expect(toggle('New coupons')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', true);
   });
 
   test('a new coupon is announced once, and not while its toggle is off', async () => {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { DiscardDialog } from '@/components/DiscardDialog';
 import { ProfileForm } from '@/components/ProfileForm';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -43,15 +43,7 @@ export function NewProfileScreen(): ReactElement | null {
         label={t('signIn.changeEmail')}
         onPress={isDirty ? () => setLeaving(true) : signOut}
       />
-      <ConfirmDialog
-        visible={isLeaving}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.keep')}
-        onConfirm={signOut}
-        onCancel={() => setLeaving(false)}
-      />
+      <DiscardDialog visible={isLeaving} onConfirm={signOut} onCancel={() => setLeaving(false)} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { dateOf, instantAt, MINUTE_MS, toIso } from '@karaoke/domain/time';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SHIBUYA } from '@/testing/visits';
 import { datesOnOffer, timetable } from './plan';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { distanceKm, frameAround } from './geo';
 import { clustersIn, fillView } from './map-layout';
 
