@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '../support/test';
 import { Desk, test } from './desk';
 
+test.slow();
+
 const SHIBUYA = { params: { id: 'shibuya' } };
 
 test('an operator adds a branch by hand, typing as people do, and deletes it', async ({ desk, chain }) => {

@@ -46,6 +46,7 @@ export const FAULT_KINDS = [
   'repeated_column',
   'extra_cell',
   'changed_by_excel',
+  'error_value',
 ] as const;
 export type FaultKind = (typeof FAULT_KINDS)[number];
 

@@ -41,13 +41,19 @@ function resaved(text: string) {
 }
 
 describe('an export', () => {
-  it('has no live formula, and changes nothing when it comes back, also from Excel', async () => {
+  it.each(SHEETS)('of all %s changes nothing when it comes back', async (sheet) => {
+    expect(await importing(sheet, await exported(sheet))).toMatchObject({ ...NOTHING, ignoredHeaders: [] });
+  });
+
+  it('has no live formula, and brings awkward text back unchanged, also through Excel', async () => {
     const names = [
       '001',
       '1-2',
       '=1+1',
       '+81',
       '@A1',
+      '#N/A',
+      'A\u00A0B',
       '123456789012',
       "'007",
       "'80s",
@@ -61,15 +67,20 @@ describe('an export', () => {
       rooms: names.map((name) => ({ name, capacity: 4, machine: name })),
       menu: names.map((name) => ({ category: '-', name, priceYen: 1200, photoUrl: null })),
     });
+    const ownRows = (text: string) =>
+      text
+        .split('\r\n')
+        .filter((line, index) => index === 0 || line.startsWith("'007"))
+        .join('\r\n');
     for (const sheet of SHEETS) {
-      const text = await exported(sheet);
+      const text = ownRows(await exported(sheet));
       const cells = parse(text, { bom: true }).flat();
       expect(text[0]).toBe('\uFEFF');
       expect(cells).toContain("'007");
       expect(cells.filter((cell) => /^[=+@\t-]/.test(cell))).toEqual([]);
       for (const file of [
         text,
-        await exported(sheet, 'en'),
+        ownRows(await exported(sheet, 'en')),
         `\uFEFF${resaved(text)}`,
         shiftJis(resaved(text)),
       ])
@@ -123,9 +134,14 @@ describe('an import', () => {
       (clean) => clean.replace('店舗ID', ' 店舗　ＩＤ').replace(',4,', ',４,'),
     ],
     ['reordered columns', (clean) => stringify(parse(clean).map((row) => row.reverse()))],
+    [
+      'pasted spaces and decomposed kana',
+      (clean) => clean.replaceAll(' ', '\u00A0').replace('ガ', 'カ\u3099'),
+    ],
+    ['a room number with a point', (clean) => clean.replace(',01,', ',1.0,')],
     ['lost leading zeros', (clean) => clean.replaceAll('0042', '42').replace(',01,', ',1,')],
   ])('reads %s like the clean file', async (_, spoil) => {
-    const clean = `${ROOMS}\n0042,01,4,ｶﾗｵｹ機\n0042,髙砂,8,LIVE DAM Ai`;
+    const clean = `${ROOMS}\n0042,01,4,ｶﾗｵｹ機\n0042,髙砂ガーデン,8,LIVE DAM Ai`;
     await chain.operator.attempt(
       'POST /office/branches',
       branchEdit(await readBranch(chain, 'shibuya'), { id: '0042' }),
@@ -177,14 +193,15 @@ describe('an import', () => {
 describe('a refused import', () => {
   it('names the row and column of every wrong cell, and changes nothing', async () => {
     const [good, bad] = [await newBranch(chain), await newBranch(chain)];
-    const rows = [`${good.id},101,2,X`, '', `${bad.id},101,四,X`, `${bad.id},1月2日,101,`, ',103,2,X'];
+    const rows = [`${good.id},101,2,X`, '', `${bad.id},101,四,X`, `${bad.id},1月2日,101,`, ',103,2,#REF!'];
     expect(await refusing('rooms', ['題名', ROOMS, ...rows].join('\n'))).toMatchObject({
-      faultCount: 5,
+      faultCount: 6,
       faults: [
         { kind: 'unreadable', row: 5, column: 'C', header: '定員', value: '四' },
         { kind: 'changed_by_excel', row: 6, column: 'B' },
         { kind: 'too_big', row: 6, column: 'C', limit: 100 },
         { kind: 'required', row: 6, column: 'D' },
+        { kind: 'error_value', row: 7, column: 'D' },
         { kind: 'required', row: 7, column: 'A' },
       ],
     });

@@ -14,7 +14,7 @@ import { type BranchEdit, checkBranches, readBranches, writeBranches } from '../
 import { changesBetween, movedKeys } from '../changes';
 import { checkVersion, type Desk, idsIn, inTurn, versionOf } from '../editing';
 import { codeKey, unguard, wasRewritten } from './excel';
-import { type Blame, branchFrom, withList } from './rows';
+import { type Blame, blameErrorValues, branchFrom, withList } from './rows';
 import { readTable, type Row } from './table';
 
 type Rows = [Row, ...Row[]];
@@ -106,6 +106,7 @@ export function importSheet(
     const refuseAny = (): void =>
       refuseFaults(faults.sort((one, other) => Number(one.row) - Number(other.row)));
 
+    for (const row of table.rows) blameErrorValues(row, blame);
     const knownIds = await idsIn(tx, branches);
     const groups = rowsByBranch(table.rows, knownIds, blame);
     const stored = await readBranches(

@@ -7,7 +7,7 @@ import { rowKey } from '@karaoke/domain/office/faults';
 import { readTyped } from '@karaoke/domain/office/typed-fields';
 import type { SheetName } from '@karaoke/domain/office/vocabulary';
 import type { z } from 'zod';
-import { codeKey, isLossyCopy, unguard, wasRewritten } from './excel';
+import { codeKey, isErrorValue, isLossyCopy, unguard, wasRewritten } from './excel';
 import type { Row } from './table';
 
 export type ListSheet = Exclude<SheetName, 'branches'>;
@@ -33,17 +33,21 @@ const LISTS = {
 const BranchFields = BranchInput.omit({ hours: true, rooms: true, prices: true, menu: true });
 const CLOSED = /^(|休み?|休業|定休日?|closed|[-ー―－])$/i;
 
-/** The text that a cell stands for: a stored one of which it is Excel's damaged copy, or else itself. */
+/** Pasted text differs from typed text in ways that nobody sees. NFC on all of it would also change kanji in names. */
+function asIfTyped(text: string): string {
+  return text.replaceAll('\u00A0', ' ').replace(/\P{M}\p{M}+/gu, (letter) => letter.normalize('NFC'));
+}
+
+/** The text that a cell stands for: a stored one of which it is a damaged copy, or else itself. */
 function restore(cell: string, field: string, stored: readonly object[], isCode: boolean): string {
   const text = unguard(cell);
-  if (!isCode && !text.includes('?')) return text;
+  const typed = asIfTyped(text);
+  if (!isCode && !text.includes('?') && typed === text) return text;
   const known = stored.map((row) => String((row as Record<string, unknown>)[field]));
   if (known.includes(text)) return text;
-  return (
-    known.find(
-      (each) => isLossyCopy(text, each) || (isCode && cell === text && codeKey(each) === codeKey(text)),
-    ) ?? text
-  );
+  const isCopyOf = (each: string): boolean =>
+    isLossyCopy(text, each) || (isCode && cell === text && codeKey(each) === codeKey(text));
+  return known.find(isCopyOf) ?? typed;
 }
 
 function restored({ cells }: Row, stored: readonly object[], codeField?: string): Row['cells'] {
@@ -53,6 +57,14 @@ function restored({ cells }: Row, stored: readonly object[], codeField?: string)
       cell && TEXT_FIELDS.has(field) ? restore(cell, field, stored, field === codeField) : cell,
     ]),
   );
+}
+
+/** An error value would pass for text, where in any other column it cannot be read. */
+export function blameErrorValues(row: Row, blame: Blame): void {
+  for (const field of TEXT_FIELDS) {
+    if (field !== 'branchName' && isErrorValue(row.cells[field] ?? ''))
+      blame(row, field, { kind: 'error_value' });
+  }
 }
 
 function read<Schema extends z.ZodType>(

@@ -10,7 +10,7 @@ import { useLanguage } from '../../i18n';
 import { useIsManager } from '../../session/store';
 import { Line, Lines } from '../parts/Line';
 import { Pill } from '../parts/Pill';
-import { Section } from '../parts/Section';
+import { Section } from '../../components/Section';
 import { clearVerdict } from '../scan/verdict';
 import { useWords } from '../wording';
 import { describeRefusal } from '../wording/refusals';

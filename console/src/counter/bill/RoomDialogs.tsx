@@ -9,7 +9,7 @@ import { RoomField } from '../floor/RoomField';
 import { type BillDialogProps, useDialogWrite } from '../parts/bill-dialog';
 import { numberIn } from '../parts/fields';
 import { FormDialog } from '../parts/FormDialog';
-import { Loaded } from '../parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { useFloor } from '../queries';
 import { useWords } from '../wording';
 import { patchBill } from '../writes';

@@ -4,7 +4,7 @@ import { Button, Stack } from '@mui/material';
 import { type ReactNode, useState } from 'react';
 import { useIsManager } from '../../session/store';
 import { Line, Lines } from '../parts/Line';
-import { Section } from '../parts/Section';
+import { Section } from '../../components/Section';
 import { useWords } from '../wording';
 import { CorrectDialog, PlacesDialog, VoidDialog } from './AfterwardsDialogs';
 

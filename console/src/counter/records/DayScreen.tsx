@@ -7,7 +7,7 @@ import { Button, IconButton, Stack, TextField, Typography } from '@mui/material'
 import { type ReactNode, useState } from 'react';
 import { useSearchParams } from 'react-router';
 import { useLanguage } from '../../i18n';
-import { Loaded } from '../parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { useFloor } from '../queries';
 import { useWords } from '../wording';
 

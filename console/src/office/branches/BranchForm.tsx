@@ -4,7 +4,7 @@ import { WEEK } from '@karaoke/domain/office/columns';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { api } from '../../api';
-import { Loaded } from '../../counter/parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { useSnapshot } from '../data';
 import { DeleteButton } from '../parts/DeleteButton';
 import { FormScreen } from '../parts/FormScreen';

@@ -2,7 +2,7 @@ import type { RouteInput } from '@karaoke/domain/contract';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { api } from '../../api';
-import { Loaded } from '../../counter/parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { useSnapshot } from '../data';
 import { FormScreen } from '../parts/FormScreen';
 import { useWords } from '../wording';

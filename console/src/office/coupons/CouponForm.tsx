@@ -3,7 +3,7 @@ import { RANK_IDS } from '@karaoke/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { api } from '../../api';
-import { Loaded } from '../../counter/parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { useListed } from '../data';
 import { DeleteButton } from '../parts/DeleteButton';
 import { FormScreen } from '../parts/FormScreen';

@@ -6,7 +6,7 @@ import { Box, Button, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useRef } from 'react';
 import { api } from '../../api';
-import { Section } from '../../counter/parts/Section';
+import { Section } from '../../components/Section';
 import { useLanguage } from '../../i18n';
 import { LONG_CALL } from '../data';
 import { Failure } from '../parts/Failure';

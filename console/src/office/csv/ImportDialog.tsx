@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../api';
 import { Loading } from '../../components/Loading';
-import { FigureTiles } from '../../counter/parts/FigureTiles';
+import { FigureTiles } from '../../components/FigureTiles';
 import { useLanguage } from '../../i18n';
 import { LONG_CALL } from '../data';
 import { Failure } from '../parts/Failure';

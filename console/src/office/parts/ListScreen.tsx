@@ -12,8 +12,8 @@ import {
   useResourceContext,
 } from 'react-admin';
 import { Link } from 'react-router';
-import { EmptyState } from '../../counter/parts/EmptyState';
-import { Loaded } from '../../counter/parts/Loaded';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
 import type { ListName } from '../data';
 import { useWords } from '../wording';
 import { Text } from './inputs';

@@ -2,8 +2,8 @@ import InboxOutlined from '@mui/icons-material/InboxOutlined';
 import { Button, Paper, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../counter/parts/EmptyState';
-import { Loaded } from '../../counter/parts/Loaded';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
 import { useWords } from '../wording';
 import { Failure } from './Failure';
 

@@ -11,7 +11,7 @@ import {
   TextInput,
   type TextInputProps,
 } from 'react-admin';
-import { Loaded } from '../../counter/parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { useChoices } from '../data';
 import { useWords } from '../wording';
 import { fieldLabel } from '../wording/values';
@@ -49,7 +49,10 @@ export function Select({
       choices={choices}
       emptyText={emptyText}
       isRequired={!emptyText}
-      sx={{ minWidth: 120, '& label span[aria-hidden]': { display: 'none' } }}
+      sx={{
+        minWidth: 120,
+        '& .MuiInputLabel-root [aria-hidden], & legend [aria-hidden]': { display: 'none' },
+      }}
     />
   );
 }
@@ -95,6 +98,7 @@ export function Row({ children }: { children: ReactNode }): ReactNode {
 }
 
 const rowsLook = {
+  '& .RaSimpleFormIterator-action > span': { display: 'flex' },
   '& .RaSimpleFormIterator-line': { py: 1, border: 0, alignItems: 'center' },
   '& .RaSimpleFormIterator-index': { m: 0, width: 32, color: 'text.secondary' },
   '& .RaSimpleFormIterator-action': { m: 0, ml: 1, visibility: 'visible', display: 'flex' },
@@ -113,6 +117,7 @@ export function Rows({
   return (
     <ArrayInput source={source} label={false} helperText={false} margin="none">
       <SimpleFormIterator
+        resource={source}
         inline
         disableClear
         disableReordering={!ordered}

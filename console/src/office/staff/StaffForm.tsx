@@ -4,7 +4,7 @@ import { STAFF_ROLES } from '@karaoke/domain/vocabulary';
 import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { api } from '../../api';
-import { Loaded } from '../../counter/parts/Loaded';
+import { Loaded } from '../../components/Loaded';
 import { useListed } from '../data';
 import { FormScreen } from '../parts/FormScreen';
 import { Picker, Row, Select, Text, Toggle } from '../parts/inputs';

@@ -38,6 +38,7 @@ export const ja = {
     missing_column: 'この列がありません。',
     repeated_column: '同じ列が2つあります。',
     extra_cell: '見出しのない列に値があります。カンマを含む値は引用符（"）で囲んでください。',
+    error_value: '数式のエラーが残っています。',
     changed_by_excel:
       "Excelが日付や数値に変換したようです。先頭に「'」を付けるか、セルの書式を「文字列」にして入力し直してください。",
   },
@@ -112,6 +113,7 @@ export const en: Wording<typeof ja> = {
     missing_column: 'This column is missing.',
     repeated_column: 'This column appears twice.',
     extra_cell: 'This cell has no header. A value with a comma in it needs quotation marks (").',
+    error_value: 'This is the error of a formula.',
     changed_by_excel:
       "Excel seems to have turned this into a date or a number. Type it again with ' in front, or in a cell formatted as text.",
   },

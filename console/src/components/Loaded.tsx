@@ -2,8 +2,8 @@ import CloudOffRounded from '@mui/icons-material/CloudOffRounded';
 import { Button } from '@mui/material';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loading } from '../../components/Loading';
-import { describeFailure } from '../../i18n/failures';
+import { Loading } from './Loading';
+import { describeFailure } from '../i18n/failures';
 import { EmptyState } from './EmptyState';
 
 interface Props<Data> {
