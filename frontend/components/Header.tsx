@@ -43,13 +43,7 @@ export function Header({ title, back, action }: HeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: spacing.xs },
-  side: {
-    flexGrow: 1,
-    flexBasis: MIN_TOUCH_SIZE * 2,
-    flexShrink: 8,
-    minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'flex-start',
-  },
+  side: { flexGrow: 1, flexBasis: MIN_TOUCH_SIZE, alignItems: 'flex-start' },
   end: { alignItems: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ export const branches = defineMessages({
   ja: {
     title: '店舗を探す',
     search: '店名・地名で検索',
+    searchHint: '店名・地名',
     nearMe: '現在地から近い順',
     locating: '現在地を確認中…',
     location: {
@@ -59,6 +60,7 @@ export const branches = defineMessages({
   en: {
     title: 'Find a branch',
     search: 'Search by name or place',
+    searchHint: 'Name or place',
     nearMe: 'Near me',
     locating: 'Locating…',
     location: {

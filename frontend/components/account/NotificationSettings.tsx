@@ -2,7 +2,7 @@ import type { DeviceSetting } from '@karaoke/domain/contract';
 import { openSettings } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useIsOffline } from '@/store/connection';
 import { useNotificationAccess } from '@/store/push';
@@ -78,7 +78,13 @@ function Toggle({ name, icon, saved }: ToggleProps): ReactElement {
       title={title}
       subtitle={t(`account.${name}Hint`, { minutes: REMINDER_MINUTES })}
       trailing={
-        <Switch aria-label={title} value={wanted?.isOn ?? saved} disabled={isOffline} onValueChange={save} />
+        <Switch
+          aria-label={title}
+          value={wanted?.isOn ?? saved}
+          disabled={isOffline}
+          onValueChange={save}
+          style={IS_BROWSER && styles.browserSwitch}
+        />
       }
     />
   );
@@ -96,3 +102,7 @@ function AccessNotice(): ReactElement | null {
   const action = { label: t('account.openSettings'), onPress: () => void openSettings().catch(reportCrash) };
   return <Notice tone="brand" message={t('account.blocked')} action={IS_BROWSER ? undefined : action} />;
 }
+
+const styles = StyleSheet.create({
+  browserSwitch: { height: 28 },
+});

@@ -26,7 +26,7 @@ export function BookingNumber({ booking }: { booking: Booking }): ReactElement {
         <Text variant="caption" muted>
           {t('bookings.number')}
         </Text>
-        <Text testID="booking-number" variant="figure" selectable maxFontSizeMultiplier={1.4}>
+        <Text testID="booking-number" variant="figure" centered selectable maxFontSizeMultiplier={1.4}>
           {groupCode(booking.bookingNo, ' ')}
         </Text>
         <Text variant="caption" muted centered>

@@ -2,7 +2,7 @@ import { formatYen } from '@karaoke/client/format';
 import { changeDeadline } from '@karaoke/domain/booking';
 import type { Estimate } from '@karaoke/domain/contract';
 import { BOOKING } from '@karaoke/domain/limits';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverNow } from '@/store/clock';
@@ -11,8 +11,15 @@ import { momentText } from '@/utils/bookings/wording';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 
-/** What the member should know before confirming: the charge, the limits on minors and the cut-off. */
-export function BookingTerms({ estimate, startAt }: { estimate: Estimate; startAt: string }): ReactElement {
+interface BookingTermsProps {
+  estimate: Estimate;
+  startAt: string;
+  /** The stay, below the warnings so that a small screen never hides those. */
+  children: ReactNode;
+}
+
+/** What the member should know before confirming: the limits on minors, the charge and the cut-off. */
+export function BookingTerms({ estimate, startAt, children }: BookingTermsProps): ReactElement {
   const { t } = useTranslation();
   const { memberYen, regularYen } = estimate;
   const deadline = changeDeadline(Date.parse(startAt));
@@ -23,6 +30,7 @@ export function BookingTerms({ estimate, startAt }: { estimate: Estimate; startA
       {isFinal && (
         <Notice tone="brand" message={t('bookings.startsSoon', { minutes: BOOKING.changeCutOffMinutes })} />
       )}
+      {children}
       {memberYen === null ? (
         <Notice message={t('bookings.noEstimate')} />
       ) : (

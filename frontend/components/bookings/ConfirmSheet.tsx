@@ -142,11 +142,21 @@ export function ConfirmSheet({
   );
   return (
     <Sheet visible title={t('bookings.reviewTitle')} onClose={() => review()} footer={footer}>
-      <StayFacts
-        stay={{ ...slot, branchName: branch.name, minutes, partySize, machine, roomMachine: slot.machine }}
-      />
       <QueryView query={estimate}>
-        {(terms) => <BookingTerms estimate={terms} startAt={slot.startAt} />}
+        {(terms) => (
+          <BookingTerms estimate={terms} startAt={slot.startAt}>
+            <StayFacts
+              stay={{
+                ...slot,
+                branchName: branch.name,
+                minutes,
+                partySize,
+                machine,
+                roomMachine: slot.machine,
+              }}
+            />
+          </BookingTerms>
+        )}
       </QueryView>
     </Sheet>
   );

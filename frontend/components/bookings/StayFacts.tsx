@@ -16,15 +16,15 @@ export function StayFacts({ stay }: { stay: Stay }): ReactElement {
   const party = [t('bookings.people', { count: stay.partySize }), lengthText(stay.minutes)].join(' · ');
   return (
     <>
-      <InfoRow icon="calendar-outline" label={stay.branchName} value={stayText(stay)} />
-      <InfoRow icon="people-outline" label={t('bookings.partyAndLength')} value={party} />
-      <InfoRow icon="mic-outline" label={t('bookings.machine')} value={stay.roomMachine} />
       {stay.machine && stay.machine !== stay.roomMachine ? (
         <Notice
           tone="brand"
           message={t('bookings.otherMachine', { wish: stay.machine, machine: stay.roomMachine })}
         />
       ) : null}
+      <InfoRow icon="calendar-outline" label={stay.branchName} value={stayText(stay)} />
+      <InfoRow icon="people-outline" label={t('bookings.partyAndLength')} value={party} />
+      <InfoRow icon="mic-outline" label={t('bookings.machine')} value={stay.roomMachine} />
     </>
   );
 }

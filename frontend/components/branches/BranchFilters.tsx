@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/styles/theme';
 import type { NearMe } from '@/utils/branches/use-near-me';
 import { prefectureText } from '@/utils/branches/wording';
 import { Button } from '../Button';
@@ -39,7 +41,7 @@ export function BranchFilters({ nearMe, matchCount, ...choices }: BranchFiltersP
   return (
     <>
       <SearchField value={filter.q ?? ''} onChange={(q) => onChange({ q })} />
-      <Wrap>
+      <Wrap style={styles.pills}>
         {(Object.keys(FILTERS) as FilterName[]).map((name) => (
           <Pill
             key={name}
@@ -81,3 +83,7 @@ export function BranchFilters({ nearMe, matchCount, ...choices }: BranchFiltersP
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pills: { columnGap: spacing.xs },
+});

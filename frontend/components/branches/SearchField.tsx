@@ -15,7 +15,7 @@ export function SearchField({
       hideLabel
       icon="search"
       label={t('branches.search')}
-      placeholder={t('branches.search')}
+      placeholder={t('branches.searchHint')}
       value={value}
       onChangeText={onChange}
       autoCapitalize="none"
