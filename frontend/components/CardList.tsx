@@ -35,6 +35,7 @@ export function CardList<Item extends { id: string }>({
       refreshing={refresh.isBusy}
       onRefresh={refresh.run}
       onEndReachedThreshold={3}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_NO_POSITION}
     />
   );
