@@ -14,7 +14,7 @@ import { EmptyState, QueryView } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useIsOffline } from '@/store/connection';
 import { useLanguage } from '@/store/language';
-import { couponTerms, couponTitle } from '@/utils/coupon';
+import { couponTerms, couponTitle, findCoupon } from '@/utils/coupon';
 import { useCoupons } from '@/utils/use-coupons';
 import { useInFront } from '@/utils/use-in-front';
 import { usePolling } from '@/utils/use-polling';
@@ -27,7 +27,7 @@ export function CouponDetailScreen({ navigation, route }: ScreenProps<'CouponDet
   const { t } = useTranslation();
   const language = useLanguage();
   const coupons = useCoupons();
-  const coupon = coupons.data?.find(({ id }) => id === route.params.id);
+  const coupon = coupons.data && findCoupon(coupons.data, route.params.id);
   const code = coupon?.status === 'available' && coupon.validFrom <= coupons.today ? coupon.code : undefined;
   const [isCodeWanted, setCodeWanted] = useState(false);
   const isCodeShown = isCodeWanted && code !== undefined;

@@ -19,7 +19,9 @@ test('using a coupon only shows its code, brightly, until the bill is paid', asy
 
   server.on(
     'GET /me/coupons',
-    listOf([aCoupon({ status: 'used', usedAt: '2027-01-13T19:00:00+09:00', code: undefined })]),
+    listOf([
+      aCoupon({ id: 'welcome:1', status: 'used', usedAt: '2027-01-13T19:00:00+09:00', code: undefined }),
+    ]),
   );
   await pass(3000);
   expect(screen.getByText('Used on 13 Jan 2027')).toBeVisible();

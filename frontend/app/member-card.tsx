@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardFace } from '@/components/card/CardFace';
 import { PaymentNotice } from '@/components/card/PaymentNotice';
 import { RotatingCode } from '@/components/card/RotatingCode';
@@ -18,13 +18,16 @@ import { useLiveCard } from '@/utils/use-live-card';
 import { useQuery } from '@/utils/use-query';
 import { useScannableScreen } from '@/utils/use-scannable-screen';
 
+/** Pinned, a notice is seen without scrolling. On a shorter screen, or in large text, it would cover the code. */
+const PINNING_HEIGHT = 720;
+
 export function MemberCardScreen(): ReactElement {
   const { t } = useTranslation();
   const member = useQuery('GET /me');
   const { token, now, payment, dismissPayment } = useLiveCard();
   const isStuck = useIsOffline() || Boolean(token.error);
   const standing = token.data ? cardStanding(token.data, now) : 'noCode';
-  const { isCramped } = useLayoutWidth();
+  const isPinned = useWindowDimensions().height / useLayoutWidth().textScale >= PINNING_HEIGHT;
   useScannableScreen(useInFront());
 
   const paymentNotice = payment && member.data && (
@@ -33,23 +36,17 @@ export function MemberCardScreen(): ReactElement {
   const advice = isStuck && (
     <Notice tone={standing === 'maySpend' ? 'info' : 'brand'} message={t(`card.stuck.${standing}`)} />
   );
-  const scanBill = <ScanBillButton kind={payment ? 'primary' : 'secondary'} />;
+  const nextStep = (
+    <>
+      {paymentNotice || advice}
+      <ScanBillButton kind={payment ? 'primary' : 'secondary'} />
+    </>
+  );
 
-  // Pinned, a notice is seen without scrolling. In large text it would cover the code, so there it scrolls.
   return (
-    <Screen
-      title={t('card.title')}
-      footer={
-        isCramped ? undefined : (
-          <>
-            {paymentNotice || advice}
-            {scanBill}
-          </>
-        )
-      }
-    >
+    <Screen title={t('card.title')} footer={isPinned && nextStep}>
       <View style={styles.stage}>
-        {isCramped && paymentNotice}
+        {!isPinned && paymentNotice && nextStep}
         <CardFace member={member.data}>
           <QueryView query={token} hideStale>
             {(data) => <RotatingCode token={data} now={now} isStuck={isStuck} />}
@@ -61,8 +58,7 @@ export function MemberCardScreen(): ReactElement {
           </Text>
         )}
         <StaleNotice queries={[member]} />
-        {isCramped && advice}
-        {isCramped && scanBill}
+        {!isPinned && !paymentNotice && nextStep}
       </View>
     </Screen>
   );

@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { device, reportNetwork, setAppState } from '@/testing/device';
+// Compiled here, where a slow first run does not count against a test's time.
+import '@/components/motion/motion';
 import { launch, pass, press, relaunch, type } from '@/testing/launch';
 import { aMember, SILVER_PERK } from '@/testing/records';
 import { server } from '@/testing/server';

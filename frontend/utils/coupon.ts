@@ -12,6 +12,13 @@ export function couponTerms(coupon: Coupon, language: Language): string {
   return (language === 'en' && coupon.termsEn) || coupon.terms;
 }
 
+/** Using a coupon gives it a new id, so the old one then leads to its latest use. */
+export function findCoupon(coupons: MemberCoupon[], id: string): MemberCoupon | undefined {
+  const uses = coupons.filter((coupon) => coupon.couponId === id);
+  const latestUse = uses.sort((a, b) => (a.usedAt ?? '').localeCompare(b.usedAt ?? '')).at(-1);
+  return coupons.find((coupon) => coupon.id === id) ?? latestUse;
+}
+
 export function discountText({ discountType, value }: Coupon): string {
   return discountType === 'yen' ? formatYen(value) : `${value}%`;
 }

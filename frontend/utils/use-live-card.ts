@@ -1,6 +1,6 @@
 import type { CardActivity, CardToken } from '@karaoke/domain/contract';
 import { type Instant, SECOND_MS } from '@karaoke/domain/time';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { invalidate, setCached } from '@/store/cache';
 import { useServerNow } from '@/store/clock';
 import { useIsOffline } from '@/store/connection';
@@ -34,6 +34,10 @@ export function useLiveCard(): LiveCard {
   const [payment, setPayment] = useState<CardPayment | null>(null);
   const [dismissedBillId, setDismissedBillId] = useState<string>();
 
+  const announcedBillId = useRef<string>(undefined);
+  // The bill may be claimed before the card is next in front.
+  useEffect(() => () => setPayment(null), [isInFront]);
+
   const isDue =
     Boolean(token.error) || (token.data !== undefined && secondsToRotation(token.data, now) === 0);
   usePolling(token.refresh, ROTATION_RETRY_MS, isLive && isDue);
@@ -42,7 +46,12 @@ export function useLiveCard(): LiveCard {
     const activity = await api('GET /me/card', { signal });
     setCached('GET /me', activity.member);
     setPayment(activity.payment);
-    if (activity.payment && !activity.payment.claimed && activity.payment.billId !== payment?.billId) {
+    if (
+      activity.payment &&
+      !activity.payment.claimed &&
+      activity.payment.billId !== announcedBillId.current
+    ) {
+      announcedBillId.current = activity.payment.billId;
       // Paying uses the token up.
       invalidate('POST /me/card-token');
       buzz('Success');

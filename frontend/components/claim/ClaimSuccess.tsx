@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { colors, spacing } from '@/styles/theme';
+import { useLayoutWidth } from '@/styles/use-layout-width';
 import { multiplierText, pointsText, signedPointsText } from '@/utils/wording';
 import { Card } from '../Card';
 import { IconBadge } from '../Icon';
@@ -15,6 +16,7 @@ import { RankUp } from './RankUp';
 
 export function ClaimSuccess({ result }: { result: ClaimResult }): ReactElement {
   const { t } = useTranslation();
+  const { isCramped } = useLayoutWidth();
   const { claimedCount, places } = result;
   const multiplier = multiplierText(result.earnMultiplier);
   return (
@@ -24,7 +26,13 @@ export function ClaimSuccess({ result }: { result: ClaimResult }): ReactElement 
         <Text variant="section" heading={2} centered>
           {t('claim.earned')}
         </Text>
-        <Text variant="hero" color={colors.success} centered testID="points-earned">
+        <Text
+          variant={isCramped ? 'figure' : 'hero'}
+          maxFontSizeMultiplier={1.4}
+          color={colors.success}
+          centered
+          testID="points-earned"
+        >
           {signedPointsText(result.points)}
         </Text>
       </View>

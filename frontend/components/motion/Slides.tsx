@@ -3,6 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 
 const SWIPE_THRESHOLD = 10;
+/** A flick lands where it would be after this long. Paging would undo a slow drag, however far it went. */
+const FLICK_SECONDS = 0.2;
 
 interface SlidesProps<Item> {
   items: Item[];
@@ -36,6 +38,8 @@ export function Slides<Item>({
         testID="carousel"
         data={items}
         loop={false}
+        snapMode="nearest"
+        snapMomentum={FLICK_SECONDS}
         itemSize={width}
         renderItem={({ item }) => renderItem(item)}
         onConfigurePanGesture={sidewaysOnly}
