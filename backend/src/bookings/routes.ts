@@ -1,8 +1,8 @@
 import { freeSlots, needsMinorsNotice, periodOf } from '@karaoke/domain/booking';
-import { businessDateAt } from '@karaoke/domain/business-day';
+import { businessDateAt, businessDay } from '@karaoke/domain/business-day';
 import type { Booking } from '@karaoke/domain/contract';
 import { roomCharges } from '@karaoke/domain/room-charge';
-import { DAY_MS, instantAt, toIso } from '@karaoke/domain/time';
+import { toIso } from '@karaoke/domain/time';
 import { branchIn, tariffIn } from '../catalog/catalog';
 import type { Transaction } from '../db/database';
 import type { Context, Handlers, MemberCaller } from '../http/call';
@@ -31,8 +31,10 @@ function writeOnce(
 export const bookingHandlers = {
   'GET /branches/:id/slots': async ({ db, catalog, now, params, query }) => {
     const branch = branchIn(catalog, params.id);
-    const startAt = instantAt(query.date);
-    const holds = await holdsDuring(db, { branchId: branch.id, startAt, endAt: startAt + 3 * DAY_MS });
+    const day = businessDay(branch.hours, query.date);
+    if (!day) return whole([]);
+    const { endAt } = periodOf({ startAt: day.closesAt, minutes: query.minutes });
+    const holds = await holdsDuring(db, { branchId: branch.id, startAt: day.opensAt, endAt });
     const rooms = withoutHolders({ branch, holds, now }, query.bookingId);
     return whole(freeSlots(rooms, query.date, { ...query, machine: query.machine ?? null }).map(slotView));
   },
