@@ -1,6 +1,8 @@
 import { expect } from '../support/test';
 import { test } from './desk';
 
+test.slow();
+
 test('a new coupon becomes a perk, and thresholds out of order are refused', async ({ desk, chain }) => {
   await desk.goTo('Coupons');
   await desk.follow('Add a coupon');

@@ -39,7 +39,7 @@ for (const locale of ['ja-JP', 'en-US']) {
 
     async function check(name: string) {
       await expect(page.locator('h1')).toBeVisible();
-      await expect(page.getByRole('progressbar')).toBeHidden();
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
       await page.screenshot({
         path: testInfo.outputPath(`${name.replace('/', '-')}.png`),
         animations: 'disabled',

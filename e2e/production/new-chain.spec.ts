@@ -42,7 +42,7 @@ const test = browserTest.extend<{
     signInCode: (to: string) => Promise<string>;
   };
 }>({
-  server: async ({ browserName: _ }, use) => {
+  server: async ({}, use) => {
     const [postgres, mail, karaoke] = [
       await startPostgres(),
       await startMailReceiver(),

@@ -73,7 +73,8 @@ export function RecordForm<Schema extends z.ZodType>(props: RecordFormProps<Sche
       if (faults) throw refusalOf(faults);
       await save(record);
       notify(t('saved'), { type: 'success' });
-      await queryClient.invalidateQueries();
+      // Reading the record again resets the form, which would forget that it was about to leave.
+      if (!thenTo) await queryClient.invalidateQueries();
     },
   });
 

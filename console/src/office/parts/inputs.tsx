@@ -1,5 +1,6 @@
 /** react-admin's inputs, outlined and labelled after their field. Numbers and times stay text until they are saved. */
-import { Stack } from '@mui/material';
+import AddRounded from '@mui/icons-material/AddRounded';
+import { Button, Stack } from '@mui/material';
 import type { ReactNode } from 'react';
 import {
   ArrayInput,
@@ -10,6 +11,7 @@ import {
   SimpleFormIterator,
   TextInput,
   type TextInputProps,
+  useSimpleFormIterator,
 } from 'react-admin';
 import { Loaded } from '../../components/Loaded';
 import { useChoices } from '../data';
@@ -50,7 +52,7 @@ export function Select({
       emptyText={emptyText}
       isRequired={!emptyText}
       sx={{
-        minWidth: 120,
+        minWidth: 156,
         '& .MuiInputLabel-root [aria-hidden], & legend [aria-hidden]': { display: 'none' },
       }}
     />
@@ -104,6 +106,15 @@ const rowsLook = {
   '& .RaSimpleFormIterator-action': { m: 0, ml: 1, visibility: 'visible', display: 'flex' },
 };
 
+function AddRow(): ReactNode {
+  const [t, { add }] = [useWords(), useSimpleFormIterator()];
+  return (
+    <Button startIcon={<AddRounded />} onClick={() => add()}>
+      {t('addRow')}
+    </Button>
+  );
+}
+
 /** A list whose rows can be added and removed, and, if `ordered`, moved. */
 export function Rows({
   source,
@@ -118,6 +129,7 @@ export function Rows({
     <ArrayInput source={source} label={false} helperText={false} margin="none">
       <SimpleFormIterator
         resource={source}
+        addButton={<AddRow />}
         inline
         disableClear
         disableReordering={!ordered}

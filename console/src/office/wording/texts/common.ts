@@ -24,6 +24,7 @@ export const ja = {
   delete: '削除',
   deleteQuestion: '「{{name}}」を削除しますか？',
   deleteWarning: 'この操作は取り消せません。',
+  addRow: '行を追加',
   history: '変更履歴',
   older: 'さらに表示',
   noMatch: '該当するものがありません。',
@@ -33,7 +34,6 @@ export const ja = {
   rowOfList: '{{list}}の{{row}}行目',
   ra: {
     action: {
-      add: '行を追加',
       remove: 'この行を削除',
       move_up: '上へ移動',
       move_down: '下へ移動',
@@ -91,6 +91,7 @@ export const en: Wording<typeof ja> = {
   delete: 'Delete',
   deleteQuestion: 'Delete “{{name}}”?',
   deleteWarning: 'This cannot be undone.',
+  addRow: 'Add a row',
   history: 'History',
   older: 'Show older',
   noMatch: 'Nothing matches.',
@@ -100,7 +101,6 @@ export const en: Wording<typeof ja> = {
   rowOfList: '{{list}}, row {{row}}',
   ra: {
     action: {
-      add: 'Add a row',
       remove: 'Remove this row',
       move_up: 'Move up',
       move_down: 'Move down',
