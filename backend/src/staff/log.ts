@@ -13,16 +13,14 @@ export interface StaffAction {
 }
 
 const insertLine = command((orm, $: Omit<typeof staffLog.$inferSelect, 'id'>) =>
-  orm
-    .insert(staffLog)
-    .values({
-      at: $.at,
-      login: $.login,
-      action: $.action,
-      subjectId: $.subjectId,
-      reason: $.reason,
-      details: $.details,
-    }),
+  orm.insert(staffLog).values({
+    at: $.at,
+    login: $.login,
+    action: $.action,
+    subjectId: $.subjectId,
+    reason: $.reason,
+    details: $.details,
+  }),
 );
 
 export function logAction(

@@ -1,6 +1,11 @@
 import { MINUTE_MS } from '@karaoke/domain/time';
-import { expect, test } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { expect, test, vi } from 'vitest';
 import { useChain } from '../testing/chain';
+import { verifyPassword } from './passwords';
+import { staff } from './tables';
+
+vi.mock('./passwords', { spy: true });
 
 const chain = useChain();
 const signIn = (login: string, password: string) =>
@@ -28,4 +33,12 @@ test('ten wrong passwords pause that login for ten minutes', async () => {
   expect((await signIn('counter', 'stand-in')).status).toBe(429);
   await chain.advance(10 * MINUTE_MS);
   expect((await signIn('counter', 'stand-in')).status).toBe(200);
+});
+
+test('a password that is changed while it is being checked starts no session', async () => {
+  vi.mocked(verifyPassword).mockImplementationOnce(async () => {
+    await chain.db.orm.update(staff).set({ passwordHash: 'changed' }).where(eq(staff.login, 'operator'));
+    return true;
+  });
+  expect((await signIn('operator', 'stand-in')).status).toBe(401);
 });

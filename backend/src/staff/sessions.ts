@@ -57,12 +57,21 @@ export async function signInStaff(
   const sourceHash = digest(`${login} ${ip}`);
   await countTry(db, sourceHash, now);
   const [row] = await db.orm
-    .select({ staff: STAFF_COLUMNS, passwordHash: staff.passwordHash })
+    .select({ id: staff.id, passwordHash: staff.passwordHash })
     .from(staff)
     .where(and(eq(staff.login, login), staff.active));
   if (!(await verifyPassword(password, row?.passwordHash)) || !row) throw new Refusal('wrong_login');
-  await db.orm.delete(staffSignInTries).where(eq(staffSignInTries.sourceHash, sourceHash));
-  return { token: await startStaffSession(db, row.staff.id), staff: row.staff };
+  return db.transaction(async (tx) => {
+    // Hashing takes a while. A password changed meanwhile ends all sessions, and must not miss this one.
+    const [unchanged] = await tx.orm
+      .select(STAFF_COLUMNS)
+      .from(staff)
+      .where(and(eq(staff.id, row.id), eq(staff.passwordHash, row.passwordHash), staff.active))
+      .for('share');
+    if (!unchanged) throw new Refusal('wrong_login');
+    await tx.orm.delete(staffSignInTries).where(eq(staffSignInTries.sourceHash, sourceHash));
+    return { token: await startStaffSession(tx, unchanged.id), staff: unchanged };
+  });
 }
 
 export async function signOutStaff(db: Queryable, tokenHash: string): Promise<void> {
