@@ -79,7 +79,10 @@ for (const language of ['ja', 'en'] as const) {
 
       await visit('/branches', 'search', page.getByTestId('branch-card'));
       await page.getByRole('tab', { name: words.map }).click();
-      await scrollTo('map', page.getByRole('group', { name: words.map }));
+      const map = page.getByRole('group', { name: words.map });
+      await scrollTo('map', map);
+      await map.getByRole('button').first().click();
+      await scrollTo('map-zoomed', map);
       for (const filter of ['area', 'facilities'] as const) {
         await button(words[filter]).click();
         await inspect(`filter-${filter}`, dialog);

@@ -19,7 +19,7 @@ export function fillView(frame: Frame, { width, height }: Size): Frame {
   return { ...frame, latSpan, lngSpan: latSpan * lngPerLat };
 }
 
-/** The places inside the view, grouped so that no two markers are within `gap` pixels. */
+/** The places whose markers fit in the view, grouped so that no two markers are within `gap` pixels. */
 export function clustersIn<P extends Place>(
   places: readonly P[],
   view: Frame,
@@ -30,7 +30,7 @@ export function clustersIn<P extends Place>(
   for (const place of places) {
     const x = (0.5 + (place.lng - view.lng) / view.lngSpan) * size.width;
     const y = (0.5 - (place.lat - view.lat) / view.latSpan) * size.height;
-    if (x < 0 || x > size.width || y < 0 || y > size.height) continue;
+    if (Math.min(x, y, size.width - x, size.height - y) < gap / 2) continue;
     const near = clusters.find((cluster) => Math.hypot(cluster.x - x, cluster.y - y) < gap);
     if (near) near.places.push(place);
     else clusters.push({ x, y, places: [place] });
