@@ -103,7 +103,7 @@ describe('the connection', () => {
 
 test('a screen that crashes leaves the card usable', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  server.on('GET /me/notices', { unclaimedBills: [], nextBooking: {} as never });
+  server.on('GET /me/notices', { unclaimedBills: [null as never], nextBooking: null });
   await launch();
   expect(await screen.findByText('Something went wrong')).toBeVisible();
   await press('Card', 'tab');

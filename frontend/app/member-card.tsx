@@ -30,7 +30,7 @@ export function MemberCardScreen(): ReactElement {
   const isPinned = useWindowDimensions().height / useLayoutWidth().textScale >= PINNING_HEIGHT;
   useScannableScreen(useInFront());
 
-  const paymentNotice = payment && member.data && (
+  const paymentNotice = payment && !isStuck && member.data && (
     <PaymentNotice payment={payment} balance={member.data.pointBalance} onDismiss={dismissPayment} />
   );
   const advice = isStuck && (

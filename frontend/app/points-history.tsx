@@ -66,7 +66,7 @@ export function PointsHistoryScreen(): ReactElement {
           hasMore &&
           (loadMore.error ? <ErrorState error={loadMore.error} onRetry={loadMore.run} /> : <LoadingState />)
         }
-        onEndReached={loadMore.run}
+        onEndReached={hasMore && !loadMore.error ? loadMore.run : undefined}
         onRefresh={() => Promise.all(queries.map((query) => query.refresh()))}
       />
     </Screen>

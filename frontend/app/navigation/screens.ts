@@ -9,6 +9,7 @@ import { ScanBillScreen } from '../scan-bill';
 import { NewProfileScreen } from '../sign-in/new-profile';
 import { SignInCodeScreen } from '../sign-in/sign-in-code';
 import { WelcomeScreen } from '../sign-in/welcome';
+import type { RootParams, TabName } from './routes';
 import { visitScreens } from './visit-screens';
 
 export { VisitServices } from './visit-screens';
@@ -30,4 +31,4 @@ export const screens = {
   PointsHistory: PointsHistoryScreen,
   Rank: RankScreen,
   ...visitScreens,
-};
+} satisfies Record<Exclude<keyof RootParams | TabName, 'Tabs' | 'Card'>, unknown>;
