@@ -98,6 +98,8 @@ export class Batch extends pg.Query {
   }
 
   handleError(error: Error): void {
+    // It may have been closed and then not parsed again, as happens once a transaction has failed.
+    if (this.completed < this.size) this.prepared.delete(this.running.statement.name);
     for (const entry of this.entries) entry.reject(error);
     this.onEnd?.(error);
   }

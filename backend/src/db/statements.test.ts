@@ -72,3 +72,15 @@ test('a queued write that fails undoes those around it, and leaves the connectio
   await db.transaction(async (tx) => addSong(tx, { ...SONG, id: 3 }));
   expect(await db.orm.select({ id: songs.id }).from(songs)).toEqual([{ id: 3 }]);
 });
+
+test('a statement that is sent again after a failure, before either is answered, works afterwards', async () => {
+  const addFirstTime = command((orm, $: { id: number }) => orm.insert(songs).values({ id: $.id }));
+  const failing = db.transaction(async (tx) => {
+    for (const id of [1, 1]) addFirstTime(tx, { id });
+    await new Promise((resolve) => process.nextTick(resolve));
+    addFirstTime(tx, { id: 2 });
+  });
+  expect(violatedConstraint(await failing.catch((error) => error))).toBe('songs_pkey');
+  await db.transaction(async (tx) => addFirstTime(tx, { id: 3 }));
+  expect(await db.orm.select({ id: songs.id }).from(songs)).toEqual([{ id: 3 }]);
+});
