@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { Refusal } from '@karaoke/domain/refusal';
+import { invalid, Refusal } from '@karaoke/domain/refusal';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -39,11 +39,14 @@ const handlers: Handlers = {
   ...officeHandlers,
 };
 
-/** Many HTTP clients label every POST as JSON, even one without a body. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Many HTTP clients label every POST as JSON or as a form, even one without a body. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  app.addContentTypeParser('*', { parseAs: 'string' }, (_request, body: string, done) =>
+    done(body === '' ? null : invalid('body', 'must be sent as application/json'), undefined),
   );
 }
 
@@ -62,7 +65,7 @@ export async function buildApp(
   // Handlers are typed from the contract, and the tests check every answer against it.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(handleError);
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   app.addHook('onSend', (_request, reply, payload, done) => {
     reply.header('x-server-time', services.now());
     done(null, payload);

@@ -89,8 +89,8 @@ export const IdParams = z.object({ id: text(64) });
 export const PageQuery = z.object({
   cursor: z
     .string()
-    .regex(/^\d{1,9}$/, 'must be the `next` of an earlier page')
-    .transform(Number)
+    .regex(/^\d{0,9}$/, 'must be the `next` of an earlier page')
+    .transform((cursor) => (cursor ? Number(cursor) : undefined))
     .optional(),
   limit: z.coerce.number<number | string>().int().min(1).max(200).default(50),
 });
