@@ -1,3 +1,4 @@
+import { within } from './attempts';
 import { CLAIM } from './limits';
 import { Refusal } from './refusal';
 import { HOUR_MS, type Instant, SECOND_MS } from './time';
@@ -36,15 +37,18 @@ export function judgeClaim(
   return bill.holders.length + 1;
 }
 
+function stillCount(guesses: Guesses | undefined, now: Instant): guesses is Guesses {
+  return guesses !== undefined && within([guesses.since], HOUR_MS, now).length > 0;
+}
+
 export function checkGuesses(guesses: Guesses | undefined, now: Instant): void {
-  if (!guesses || guesses.count < CLAIM.unknownCodesPerHour) return;
-  const waitMs = guesses.since + HOUR_MS - now;
-  if (waitMs > 0)
-    throw new Refusal('too_many_requests', { retryAfterSeconds: Math.ceil(waitMs / SECOND_MS) });
+  if (!stillCount(guesses, now) || guesses.count < CLAIM.unknownCodesPerHour) return;
+  const retryAfterSeconds = Math.ceil((guesses.since + HOUR_MS - now) / SECOND_MS);
+  throw new Refusal('too_many_requests', { retryAfterSeconds });
 }
 
 export function addGuess(guesses: Guesses | undefined, now: Instant): Guesses {
-  return guesses && now < guesses.since + HOUR_MS
+  return stillCount(guesses, now)
     ? { count: guesses.count + 1, since: guesses.since }
     : { count: 1, since: now };
 }

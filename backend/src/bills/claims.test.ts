@@ -113,7 +113,9 @@ test('ten unknown codes pause claims for the rest of the hour, and slips do not 
   for (let guess = 0; guess < 10; guess++) {
     expect(await refusal(guest, `ZZZZZZZZZZZ${guess}`)).toMatchObject({ status: 404, code: 'unknown_code' });
   }
-  await chain.advance(HOUR_MS - 5000);
+  await chain.advance(-HOUR_MS);
+  expect(await refusal(guest, (await chain.earn(guest, 0)).bill.claimCode)).toMatchObject({ status: 409 });
+  await chain.advance(2 * HOUR_MS - 5000);
   expect(await refusal(guest, claimCode)).toMatchObject({ status: 429, retryAfterSeconds: 5 });
   await chain.advance(5000);
   expect(await claim(guest, claimCode)).toMatchObject({ points: 10 });
