@@ -3,7 +3,9 @@ import { BILL } from './limits';
 import { invalid } from './refusal';
 import type { TimedStay } from './room-charge';
 import { sumOf } from './sum';
-import { HOUR_MS, type Instant } from './time';
+import { HOUR_MS, type Instant, MINUTE_MS } from './time';
+
+const MAX_STAY_MS = BILL.maxStayHours * HOUR_MS;
 
 /** Guests who come and go together. Without an end, the clock runs. */
 export interface Stay {
@@ -19,13 +21,20 @@ export function guestsOf(stays: readonly Stay[]): number {
   return sumOf(stays, (stay) => stay.guests);
 }
 
+/** How long to hold a room for a party that has named no planned length. */
+export function likelyMinutes({ startedAt, endedAt }: Stay): number {
+  return Math.max(BILL.defaultPlannedMinutes, Math.ceil(((endedAt ?? startedAt) - startedAt) / MINUTE_MS));
+}
+
+/** The clock of a bill that was left open stops at the longest stay, or pricing it would take ever longer. */
+function endStay(stay: Stay, otherwise: Instant): TimedStay {
+  const endedAt = stay.endedAt ?? Math.min(otherwise, stay.startedAt + MAX_STAY_MS);
+  return { ...stay, endedAt: Math.max(stay.startedAt, endedAt) };
+}
+
 /** Stops the clock. Guests without an end of their own leave with the main party. */
 export function endStays([main, ...others]: Stays, now: Instant): [TimedStay, ...TimedStay[]] {
-  const endOf = (stay: Stay): TimedStay => {
-    const endedAt = stay.endedAt ?? main.endedAt ?? now;
-    return { ...stay, endedAt: Math.max(stay.startedAt, endedAt) };
-  };
-  return [endOf(main), ...others.map(endOf)];
+  return [endStay(main, now), ...others.map((stay) => endStay(stay, main.endedAt ?? now))];
 }
 
 function checkStay(stay: Stay, lastEnd: Instant, fieldPrefix: string): void {
@@ -33,7 +42,7 @@ function checkStay(stay: Stay, lastEnd: Instant, fieldPrefix: string): void {
   if (stay.endedAt !== null && endedAt < stay.startedAt) {
     throw invalid(`${fieldPrefix}endedAt`, 'must not come before the start');
   }
-  if (endedAt - stay.startedAt > BILL.maxStayHours * HOUR_MS) {
+  if (endedAt - stay.startedAt > MAX_STAY_MS) {
     throw invalid(`${fieldPrefix}startedAt`, `a stay can last at most ${BILL.maxStayHours} hours`);
   }
 }

@@ -1,6 +1,6 @@
 import { isAwaited, isDue, periodOf, statusAt } from '@karaoke/domain/booking';
 import type { BillInput } from '@karaoke/domain/contract';
-import { Refusal } from '@karaoke/domain/refusal';
+import { invalid, Refusal } from '@karaoke/domain/refusal';
 import { MINUTE_MS } from '@karaoke/domain/time';
 import { eq } from 'drizzle-orm';
 import { findArriving } from '../bookings/arrival';
@@ -11,8 +11,16 @@ import type { Transaction } from '../db/database';
 import { queryOne } from '../db/statements';
 import { found, recordId } from '../http/records';
 import { lockAccount } from '../points/locked-account';
-import { draftBill } from './editing';
-import { type BillRow, blankPart, insertBill, savePart, type Till } from './records';
+import { type BillEdit, draftBill, editBill } from './editing';
+import {
+  type BillRow,
+  blankPart,
+  insertBill,
+  lockOpenBill,
+  savePart,
+  type Till,
+  updateBill,
+} from './records';
 import { holderOf, readScan, scanOnto } from './scans';
 import { seat } from './seating';
 import { bills } from './tables';
@@ -39,22 +47,54 @@ async function lockDueBooking(tx: Transaction, till: Till, bookingId: string): P
   return booking;
 }
 
-/** Opens a booking's bill, with its member listed. A party that is late keeps the booked end. */
+/** Hands the booking's room over to the bill. A party that is late keeps the booked end. */
+async function seatBooked(
+  tx: Transaction,
+  { now }: Till,
+  bill: BillRow,
+  booking: BookingRow,
+  wish: Pick<BillInput, 'roomId' | 'plannedMinutes'>,
+): Promise<BillRow> {
+  const minutesLeft = Math.floor((periodOf(booking).endAt - bill.stays[0].startedAt) / MINUTE_MS);
+  const plannedMinutes =
+    wish.plannedMinutes ?? bill.plannedMinutes ?? Math.max(1, Math.min(booking.minutes, minutesLeft));
+  const seating = { plannedMinutes, roomId: wish.roomId ?? bill.roomId ?? undefined, preferred: booking };
+  const seated = await seat(tx, { ...bill, bookingId: booking.id }, seating, now);
+  setBookingStatus(tx, { id: booking.id, status: 'checkedIn', now });
+  return seated;
+}
+
+/** Opens a booking's bill, with its member listed. */
 export async function checkIn(
   tx: Transaction,
   till: Till,
   bookingId: string,
   input: Partial<BillInput>,
 ): Promise<BillRow> {
-  const { now } = till;
   const booking = await lockDueBooking(tx, till, bookingId);
-  const draft = { ...draftBill(till, { guests: booking.partySize, ...input }), bookingId: booking.id };
-  const minutesLeft = Math.floor((periodOf(booking).endAt - draft.stays[0].startedAt) / MINUTE_MS);
-  const plannedMinutes = input.plannedMinutes ?? Math.max(1, Math.min(booking.minutes, minutesLeft));
-  const bill = await seat(tx, draft, { plannedMinutes, roomId: input.roomId, preferred: booking }, now);
-  setBookingStatus(tx, { id: booking.id, status: 'checkedIn', now });
+  const draft = draftBill(till, { guests: booking.partySize, ...input });
+  const bill = await seatBooked(tx, till, draft, booking, input);
   insertBill(tx, bill);
-  savePart(tx, { ...blankPart(bill.id, booking.memberId, now), listed: true });
+  savePart(tx, { ...blankPart(bill.id, booking.memberId, till.now), listed: true });
+  return bill;
+}
+
+/** Edits a bill that was opened as a walk-in's, and checks a booking in on it. */
+export async function checkInOnto(
+  tx: Transaction,
+  till: Till,
+  billId: string,
+  { bookingId, ...edit }: BillEdit & { bookingId: string },
+): Promise<BillRow> {
+  const { bill: before, participants } = await lockOpenBill(tx, till, billId);
+  if (before.bookingId === recordId(bookingId)) return editBill(tx, till, billId, edit);
+  if (before.bookingId || before.correctionOfId) throw invalid('bookingId', 'this bill is for another visit');
+  const booking = await lockDueBooking(tx, till, bookingId);
+  const { roomId, plannedMinutes, ...rest } = edit;
+  const bill = await seatBooked(tx, till, await editBill(tx, till, billId, rest), booking, edit);
+  updateBill(tx, bill);
+  const part = participants.find((each) => each.part.memberId === booking.memberId)?.part;
+  savePart(tx, { ...(part ?? blankPart(bill.id, booking.memberId, till.now)), listed: true });
   return bill;
 }
 

@@ -4,7 +4,7 @@ import { itemsYenOf } from '@karaoke/domain/bill-total';
 import type { BillInput, RouteRequest } from '@karaoke/domain/contract';
 import { BILL } from '@karaoke/domain/limits';
 import { invalid, Refusal } from '@karaoke/domain/refusal';
-import { editStays, endStays } from '@karaoke/domain/stays';
+import { editStays, endStays, likelyMinutes } from '@karaoke/domain/stays';
 import type { Instant } from '@karaoke/domain/time';
 import { releaseHold } from '../bookings/holds';
 import { undoCheckIn } from '../bookings/arrival';
@@ -25,6 +25,8 @@ import {
 import { reasonToKeep } from './reasons';
 import { seat } from './seating';
 import { totalOf } from './view';
+
+export type BillEdit = Omit<RouteRequest<'PATCH /counter/bills/:id'>['body'], 'bookingId'>;
 
 function withEdit(bill: BillRow, edit: Partial<BillInput>, now: Instant): BillRow {
   const items = edit.items ?? bill.items;
@@ -48,7 +50,7 @@ async function seatIfMoved(
     plannedMinutes === before.plannedMinutes &&
     bill.stays[0].startedAt === before.stays[0].startedAt;
   if (unchanged || (roomId === undefined && plannedMinutes === null)) return bill;
-  return seat(tx, bill, { roomId, plannedMinutes: plannedMinutes ?? BILL.defaultPlannedMinutes }, now);
+  return seat(tx, bill, { roomId, plannedMinutes: plannedMinutes ?? likelyMinutes(bill.stays[0]) }, now);
 }
 
 /** A bill that is not stored and holds no room yet. */
@@ -71,11 +73,13 @@ export async function editBill(
   tx: Transaction,
   till: Till,
   id: string,
-  { itemsBefore, ...edit }: RouteRequest<'PATCH /counter/bills/:id'>['body'],
-): Promise<void> {
+  { itemsBefore, ...edit }: BillEdit,
+): Promise<BillRow> {
   const { bill } = await lockOpenBill(tx, till, id);
   if (itemsBefore && !isDeepStrictEqual(itemsBefore, bill.items)) throw new Refusal('edit_conflict');
-  updateBill(tx, await seatIfMoved(tx, bill, edit, till.now));
+  const edited = await seatIfMoved(tx, bill, edit, till.now);
+  updateBill(tx, edited);
+  return edited;
 }
 
 export async function checkOut(tx: Transaction, till: Till, id: string): Promise<void> {

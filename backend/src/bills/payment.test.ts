@@ -257,3 +257,15 @@ describe('the bill', () => {
     }
   });
 });
+
+test('the clock of a bill that was left open stops after 48 hours', async () => {
+  const bill = await chain.openBill(0, { endedAt: null });
+  const show = () => chain.counter.call('GET /counter/bills/:id', { params: bill });
+  await chain.advance(2 * DAY_MS);
+  const { totalYen } = await show();
+  await chain.advance(400 * DAY_MS);
+  expect(await chain.pay(await show())).toMatchObject({
+    totalYen,
+    stays: [{ endedAt: '2027-01-15T14:00:00+09:00' }],
+  });
+});

@@ -2,7 +2,7 @@ import type { Bill } from '@karaoke/domain/contract';
 import type { Transaction } from '../db/database';
 import type { Handlers } from '../http/call';
 import type { Once } from '../http/idempotency';
-import { checkIn, checkInByCode } from './check-in';
+import { checkIn, checkInByCode, checkInOnto } from './check-in';
 import { claimOnce } from './claims';
 import { summariseDay } from './day-summary';
 import { checkOut, discardBill, editBill, openBill, setDiscount } from './editing';
@@ -27,7 +27,7 @@ function create(call: TillCall, open: (tx: Transaction) => Promise<{ id: string 
 /** Changes the bill in the path and answers with it. */
 function change<Body>(
   call: TillCall & { params: { id: string } },
-  operation: (tx: Transaction, till: Till, billId: string, body: Body) => Promise<void>,
+  operation: (tx: Transaction, till: Till, billId: string, body: Body) => Promise<unknown>,
   body: Body,
 ): Promise<Bill> {
   return writeOnce(call, async (tx) => {
@@ -51,7 +51,10 @@ export const billHandlers = {
       bookingId ? checkIn(tx, call, bookingId, input) : openBill(tx, call, input),
     );
   },
-  'PATCH /counter/bills/:id': (call) => change(call, editBill, call.body),
+  'PATCH /counter/bills/:id': (call) => {
+    const { bookingId, ...edit } = call.body;
+    return bookingId ? change(call, checkInOnto, { ...edit, bookingId }) : change(call, editBill, edit);
+  },
   'DELETE /counter/bills/:id': (call) => call.db.transaction((tx) => discardBill(tx, call, call.params.id)),
   'POST /counter/bills/:id/check-out': (call) => change(call, checkOut, undefined),
   'PUT /counter/bills/:id/discount': (call) => change(call, setDiscount, call.body),

@@ -170,6 +170,32 @@ describe('at the counter', () => {
     expect(await freeStarts()).not.toContain('19:00');
   });
 
+  test("a booking can be checked in on a bill that was opened as a walk-in's", async () => {
+    const guest = await chain.signUp();
+    const [booking, later] = [await book(guest, '12:00'), await book(guest, '19:00')];
+    const bill = await chain.counter.call('POST /counter/bills', { body: { guests: 18 } });
+    const edit = (body: object) => chain.counter.attempt('PATCH /counter/bills/:id', { params: bill, body });
+    for (const plannedMinutes of [90, 120]) {
+      expect((await edit({ bookingId: booking.id, guests: 19, plannedMinutes })).body).toMatchObject({
+        bookingId: booking.id,
+        roomId: '301',
+        guests: 19,
+        plannedMinutes,
+        members: [{ memberNo: guest.memberNo }],
+      });
+    }
+    expect((await edit({ bookingId: later.id })).body).toMatchObject({ code: 'invalid', field: 'bookingId' });
+    await chain.advance(30 * MINUTE_MS);
+    expect([await statusOf(guest, booking), (await freeStarts())[0]]).toEqual(['checkedIn', '14:00']);
+  });
+
+  test('a party whose end is known holds its room until then', async () => {
+    await chain.counter.call('POST /counter/bills', {
+      body: { guests: 12, roomId: '301', endedAt: time('16:00') },
+    });
+    expect((await freeStarts())[0]).toBe('16:00');
+  });
+
   test('walk-ins and bookings hold the same rooms', async () => {
     const { bookingNo } = await book(await chain.signUp(), '14:00');
     const bill = await chain.counter.call('POST /counter/bills', {

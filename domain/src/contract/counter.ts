@@ -40,6 +40,7 @@ const BillInput = z.object({
     .describe('From the start. Without `roomId`, the smallest free room that fits is held'),
   items: z.array(BillItem).max(BILL.maxItems).optional(),
 });
+const BookedBillInput = BillInput.extend({ bookingId: text(64).optional() });
 export type BillInput = z.output<typeof BillInput>;
 
 const PaymentInput = z.object({
@@ -98,6 +99,7 @@ const DayQuery = z.object({
 const ScanInput = z.object({ code: text(100) });
 const billCall = { access: 'counter', params: IdParams, response: Bill } as const;
 const NOT_OPEN = ['already_paid', 'already_voided'] as const;
+const CHECK_IN = ['no_booking', 'booking_closed', 'already_checked_in', 'room_taken'] as const;
 
 export const counterRoutes = {
   'GET /counter/floor': { summary: 'Rooms and open bills', access: 'counter', response: Floor },
@@ -118,14 +120,7 @@ export const counterRoutes = {
     access: 'counter',
     body: ScanInput,
     response: Bill,
-    refusals: [
-      'unknown_code',
-      'token_expired',
-      'no_booking',
-      'booking_closed',
-      'already_checked_in',
-      'room_taken',
-    ],
+    refusals: ['unknown_code', 'token_expired', ...CHECK_IN],
   },
   'GET /counter/bills': {
     summary: 'Find paid and voided bills, newest first',
@@ -141,21 +136,21 @@ export const counterRoutes = {
   'POST /counter/bills': {
     summary: 'Open a bill; with `bookingId`, check that booking in',
     access: 'counter',
-    body: BillInput.extend({ bookingId: text(64).optional() }),
+    body: BookedBillInput,
     response: Bill,
     idempotencyKey: 'optional',
-    refusals: ['room_taken', 'booking_closed', 'already_checked_in'],
+    refusals: CHECK_IN,
   },
   'GET /counter/bills/:id': { ...billCall, summary: 'A bill' },
   'PATCH /counter/bills/:id': {
     ...billCall,
-    summary: 'Edit an open bill: guests, times, room, planned length or items',
-    body: BillInput.partial().extend({
+    summary: 'Edit an open bill: guests, times, room, planned length, items or booking',
+    body: BookedBillInput.partial().extend({
       itemsBefore: BillInput.shape.items.describe(
         'The items that the till last saw; refused if they have changed since',
       ),
     }),
-    refusals: [...NOT_OPEN, 'room_taken', 'edit_conflict'],
+    refusals: [...NOT_OPEN, ...CHECK_IN, 'edit_conflict'],
   },
   'DELETE /counter/bills/:id': {
     summary: 'Discard an open bill',
