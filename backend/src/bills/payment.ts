@@ -55,7 +55,7 @@ function spendsOf(
   { now }: Till,
 ): Map<string, number> {
   const spenders = participants.flatMap(({ part, member, account }) =>
-    member && part.listed ? { ...part, memberNo: member.memberNo, balance: account.balance } : [],
+    member && part.listed ? { memberNo: member.memberNo, balance: account.balance, ...part } : [],
   );
   const spends = judgeSpends(spenders, input.points, input.totalYen, now);
   return new Map([...spends].map(([{ memberId }, points]) => [memberId, points]));
@@ -145,6 +145,7 @@ export async function payBill(
     claimCode: randomText(CLAIM_ALPHABET, CLAIM.codeLength),
     places: Math.max(
       guests,
+      bill.places ?? 0,
       parts.filter((part) => part.listed || part.multiplierHundredths !== null).length,
     ),
     receipt: { total, payment: paymentOf(bill, input), issuer: issuerOf(till), guests, takenBy: staff.login },

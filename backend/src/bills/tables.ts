@@ -47,6 +47,7 @@ export const bills = pgTable(
     visitedAt: instant(),
     businessDate: date(),
     claimCode: text(),
+    /** On an open corrected copy: the original's, if they had been raised above its guests. */
     places: integer(),
     receipt: json<Receipt>(),
     voided: json<{ at: Instant; by: string; reason: string }>(),

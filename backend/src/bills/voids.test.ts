@@ -83,3 +83,17 @@ test('a correction carries spending and claims over, and the first receipt leads
   });
   expect(await latecomer.call('POST /claims', firstReceipt)).toMatchObject({ points: 20, claimedCount: 2 });
 });
+
+test('a corrected copy keeps places that staff had raised, and otherwise follows its guests', async () => {
+  const [raised, plain] = [await chain.paidBill(1000), await chain.paidBill(1000)];
+  await chain.counter.call('PUT /counter/bills/:id/places', {
+    params: raised,
+    body: { places: 6, reason: '数え間違い' },
+  });
+  expect((await chain.pay(await correct(raised))).places).toBe(6);
+  const copy = await chain.counter.call('PATCH /counter/bills/:id', {
+    params: await correct(plain),
+    body: { guests: 2 },
+  });
+  expect((await chain.pay(copy)).places).toBe(2);
+});

@@ -82,6 +82,7 @@ export async function correctBill(
     manualDiscount: bill.manualDiscount,
     correctionOfId: bill.id,
     paidBefore: bill.receipt.payment.tenders,
+    places: bill.places > bill.receipt.guests ? bill.places : null,
   };
   insertBill(tx, copy);
   for (const { part } of participants) {
