@@ -91,7 +91,12 @@ async function claim(
   const { billId, branchId, totalYen, visitedAt } = bill;
   const holders = parts.filter(({ listed, earnedPoints }) => listed || earnedPoints !== null);
   const voided = bill.status === 'voided';
-  const places = judgeClaim({ ...bill, voided, holders }, memberId, catalog.settings.limitClaims, now);
+  const places = judgeClaim(
+    { voided, visitedAt, places: bill.places, holders },
+    memberId,
+    catalog.settings.limitClaims,
+    now,
+  );
   const { id: earnedAsRankId, multiplierHundredths } = rankOf(catalog.ranks, ledger.account);
 
   const { points, rankUp } = await earn(tx, context, ledger, {

@@ -38,12 +38,12 @@ export async function showFloor(till: Till): Promise<Floor> {
     .sort((one, other) => one.startedAt.localeCompare(other.startedAt));
   return {
     businessDate: businessDateAt(hours, now),
-    rooms: rooms.map((room) => {
+    rooms: rooms.map(({ name, capacity, machine }) => {
       const next = holds.find(
-        ({ roomId, lapsesAt }) => roomId === room.name && lapsesAt !== null && lapsesAt > now,
+        ({ roomId, lapsesAt }) => roomId === name && lapsesAt !== null && lapsesAt > now,
       );
-      const billId = summaries.find(({ roomId }) => roomId === room.name)?.id ?? null;
-      return { ...room, billId, nextBookingAt: next ? toIso(next.startAt) : null };
+      const billId = summaries.find(({ roomId }) => roomId === name)?.id ?? null;
+      return { name, capacity, machine, billId, nextBookingAt: next ? toIso(next.startAt) : null };
     }),
     bills: summaries,
   };

@@ -3,7 +3,7 @@ import { Refusal } from '@karaoke/domain/refusal';
 import type { Instant } from '@karaoke/domain/time';
 import { eq } from 'drizzle-orm';
 import type { Orm, Queryable, Transaction } from '../db/database';
-import { command, query, queryOne, wholeRow } from '../db/statements';
+import { command, offeredRow, query, queryOne, wholeRow } from '../db/statements';
 import type { BranchStaffCaller, Context } from '../http/call';
 import { found, recordId } from '../http/records';
 import { members } from '../members/tables';
@@ -82,13 +82,15 @@ export const updateBill = command((orm, $: BillRow) => {
 
 export const deleteBill = command((orm, $: { id: string }) => orm.delete(bills).where(eq(bills.id, $.id)));
 
-export const savePart = command((orm, $: PartRow) => {
-  const { billId, memberId, ...fields } = wholeRow(billMembers, $);
-  return orm
+export const savePart = command((orm, $: PartRow) =>
+  orm
     .insert(billMembers)
-    .values({ billId, memberId, ...fields })
-    .onConflictDoUpdate({ target: [billMembers.billId, billMembers.memberId], set: fields });
-});
+    .values(wholeRow(billMembers, $))
+    .onConflictDoUpdate({
+      target: [billMembers.billId, billMembers.memberId],
+      set: offeredRow(billMembers, 'billId', 'memberId'),
+    }),
+);
 
 export function blankBill(id: string, branchId: string, stays: BillRow['stays']): BillRow {
   return {

@@ -50,10 +50,12 @@ function memberViews(context: Context, bill: BillRow, participants: readonly Par
     .flatMap(({ part, member, account }) => {
       if (!member || !part.listed) return [];
       const { rankId, pointBalance } = standingAt(context, account);
-      const spender = { ...part, memberNo: member.memberNo, balance: pointBalance };
+      const { memberNo, displayName } = member;
+      const spender = { memberNo, balance: pointBalance, ...part };
       const maySpend = bill.status === 'open' && canSpend(spender, now);
       return {
-        ...member,
+        memberNo,
+        displayName,
         rankId,
         canSpend: maySpend,
         pointBalance: hasLiveScan(part, now) ? pointBalance : undefined,

@@ -5,7 +5,7 @@ import { and, eq, gt, isNull, lt, lte, or, sql } from 'drizzle-orm';
 import { branches } from '../catalog/tables';
 import { timestamp } from '../db/columns';
 import type { Database, Transaction } from '../db/database';
-import { command, query, queryOne, wholeRow } from '../db/statements';
+import { command, offeredRow, query, queryOne, wholeRow } from '../db/statements';
 import { found } from '../http/records';
 import { bookings, roomHolds } from './tables';
 
@@ -60,7 +60,7 @@ export const putHold = command((orm, $: HoldRow) =>
   orm
     .insert(roomHolds)
     .values(wholeRow(roomHolds, $))
-    .onConflictDoUpdate({ target: roomHolds.holderId, set: wholeRow(roomHolds, $) }),
+    .onConflictDoUpdate({ target: roomHolds.holderId, set: offeredRow(roomHolds, 'holderId') }),
 );
 
 export const releaseHold = command((orm, $: { holderId: string }) =>

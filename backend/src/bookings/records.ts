@@ -7,7 +7,7 @@ import { and, desc, eq, gt, inArray } from 'drizzle-orm';
 import { branchNameIn } from '../catalog/catalog';
 import { timestamp } from '../db/columns';
 import type { Queryable, Transaction } from '../db/database';
-import { command, query, queryOne, wholeRow } from '../db/statements';
+import { command, offeredRow, query, queryOne, wholeRow } from '../db/statements';
 import type { Context } from '../http/call';
 import { type BookingRow, releaseHold } from './holds';
 import { bookings } from './tables';
@@ -30,7 +30,7 @@ export const saveBooking = command((orm, $: BookingRow) =>
   orm
     .insert(bookings)
     .values(wholeRow(bookings, $))
-    .onConflictDoUpdate({ target: bookings.id, set: wholeRow(bookings, $) }),
+    .onConflictDoUpdate({ target: bookings.id, set: offeredRow(bookings, 'id') }),
 );
 
 export const setBookingStatus = command((orm, $: { id: string; status: BookingStatus; now: Instant }) =>

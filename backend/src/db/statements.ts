@@ -2,7 +2,8 @@
  * Statements that are built once and prepared once per connection. A builder gets `$`, whose fields are
  * placeholders typed as the values that they stand for: pass them to drizzle, and never compute with them.
  */
-import { getTableColumns, is, Param, Placeholder, type Query, sql } from 'drizzle-orm';
+import { getTableColumns, is, Param, Placeholder, type Query, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { type Orm, ORM_OPTIONS, type Queryable, type Statement, type Transaction } from './database';
@@ -73,4 +74,15 @@ export function wholeRow<Table extends PgTable>(
   $: Table['$inferSelect'],
 ): Table['$inferSelect'] {
   return Object.fromEntries(Object.keys(getTableColumns(table)).map((key) => [key, $[key]])) as typeof $;
+}
+
+/** What an upsert sets to replace a row: each column but those of the key, from the row that was offered. */
+export function offeredRow<Table extends PgTable>(
+  table: Table,
+  ...key: (keyof Table['$inferSelect'])[]
+): Record<string, SQL> {
+  const fields = Object.keys(getTableColumns(table)).filter((field) => !key.includes(field));
+  return Object.fromEntries(
+    fields.map((field) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`]),
+  );
 }

@@ -4,12 +4,12 @@ import { branchFaults, needFaults, type RoomNeed } from '@karaoke/domain/office/
 import { refusalOf, refuseFaults } from '@karaoke/domain/office/faults';
 import { guestsOf } from '@karaoke/domain/stays';
 import type { Instant } from '@karaoke/domain/time';
-import { and, type Column, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { and, type Column, eq, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { bills } from '../bills/tables';
 import { bookings, roomHolds } from '../bookings/tables';
 import { branches, coupons } from '../catalog/tables';
 import type { Queryable, Transaction } from '../db/database';
+import { offeredRow } from '../db/statements';
 import { staff } from '../staff/tables';
 import { type Desk, type Editable, remove } from './editing';
 
@@ -20,12 +20,6 @@ export interface BranchEdit {
 
 /** Keeps a statement well below PostgreSQL's limit on parameters. */
 const ROWS_PER_WRITE = 500;
-
-const FROM_NEW_ROW = Object.fromEntries(
-  Object.keys(getTableColumns(branches))
-    .filter((key) => key !== 'id')
-    .map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
-);
 
 function isAnyOf(column: Column, ids: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(ids)})`;
@@ -86,7 +80,7 @@ export async function writeBranches({ orm }: Transaction, records: readonly Bran
     await orm
       .insert(branches)
       .values(records.slice(start, start + ROWS_PER_WRITE))
-      .onConflictDoUpdate({ target: branches.id, set: FROM_NEW_ROW });
+      .onConflictDoUpdate({ target: branches.id, set: offeredRow(branches, 'id') });
   }
 }
 

@@ -124,9 +124,11 @@ export class LockedAccount {
     this.current = next;
   }
 
-  private append(movement: Movement, balance: number, source?: EntrySource): number {
+  private append({ kind, points, at }: Movement, balance: number, source?: EntrySource): number {
     insertEntry(this.tx, {
-      ...movement,
+      kind,
+      points,
+      at,
       memberId: this.memberId,
       serial: ++this.entryCount,
       balance,

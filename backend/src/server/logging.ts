@@ -25,10 +25,13 @@ function describeError(error: unknown): Record<string, unknown> {
   };
 }
 
-/** JSON lines with no token, code or personal data. By default no request waits for its line to be written. */
+/** Lines are written together, at least ten times a second and at exit, and no request waits for its own. */
+const BUFFERED = { sync: false, minLength: 8192, periodicFlush: 100 };
+
+/** JSON lines with no token, code or personal data. */
 export function createLogger(
   level: string,
-  destination: DestinationStream = pino.destination({ sync: false }),
+  destination: DestinationStream = pino.destination(BUFFERED),
 ): FastifyBaseLogger {
   return pino(
     {
