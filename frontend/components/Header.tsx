@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsSignedIn } from '@/store/session';
@@ -11,11 +11,9 @@ export interface HeaderProps {
   title: string;
   /** For a screen above the tabs: adds the back arrow, and keeps the card one tap away. */
   back?: boolean;
-  /** Replaces the shortcut to the card. */
-  action?: ReactNode;
 }
 
-export function Header({ title, back, action }: HeaderProps): ReactElement {
+export function Header({ title, back }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
@@ -36,7 +34,7 @@ export function Header({ title, back, action }: HeaderProps): ReactElement {
       <Text variant="header" heading={1} centered maxFontSizeMultiplier={1.4} style={styles.title}>
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>{action ?? cardShortcut}</View>
+      <View style={[styles.side, styles.end]}>{cardShortcut}</View>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { type Language, LANGUAGES } from '@karaoke/domain/vocabulary';
-import { getLocales } from 'expo-localization';
+import { deviceLanguages } from '@/utils/device-languages';
 import { createSavedStore } from './saved-store';
 
-const deviceLanguage = getLocales()
-  .map((locale) => LANGUAGES.find((language) => language === locale.languageCode))
+const deviceLanguage = deviceLanguages()
+  .map((code) => LANGUAGES.find((language) => language === code))
   .find(Boolean);
 
 export const useLanguageChoice = createSavedStore<{ chosen: Language | null }>('language', { chosen: null });
