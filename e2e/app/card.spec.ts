@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@karaoke/domain/time';
+import { readQr } from '../support/qr';
 import { expect, test } from '../support/test';
 import { Phone } from './phone';
 
@@ -87,4 +88,23 @@ test('acceptance check 11, offline card: the cached code shows with a banner, af
   await expect(banner).toBeHidden();
   await expect.poll(() => phone.readCard()).not.toBe(token);
   await expect(phone.text(/^New code in/)).toBeVisible();
+});
+
+test('the code can be scanned while the app is still downloading, and the app then takes over', async ({
+  chain,
+  openApp,
+}) => {
+  const guest = await chain.signUp();
+  await chain.advanceClock(0);
+  const page = await openApp(guest, { path: '/manifest.webmanifest', serviceWorkers: 'block' });
+  let finishDownload = () => {};
+  const download = new Promise<void>((resolve) => (finishDownload = resolve));
+  await page.route('**/index-*.js', (route) => download.then(() => route.continue()));
+  await page.goto('/card', { waitUntil: 'commit' });
+
+  const { token } = await guest.api('POST /me/card-token');
+  expect(await readQr(page.locator('#splash svg'))).toBe(token);
+  finishDownload();
+  expect(await new Phone(page).readCard()).toBe(token);
+  await expect(page.locator('#splash')).toHaveCount(0);
 });

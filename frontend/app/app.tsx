@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { refreshCached } from '@/store/cache';
 import { useConnection } from '@/store/connection';
 import { useIsSignedIn, useSession } from '@/store/session';
 import { colors, paperTheme } from '@/styles/theme';
+import { hideSplash } from '@/utils/splash';
 import { watchConnection } from '@/utils/watch-connection';
 import { keepWebAppCurrent } from '@/utils/web-app';
 import { deferredScreens } from './navigation/deferred-screen';
@@ -25,8 +25,6 @@ const navigationTheme: Theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.brandText, background: colors.page },
 };
-
-void SplashScreen.preventAutoHideAsync();
 
 function BackgroundWork(): ReactElement | null {
   const { module } = deferredScreens.useModule(false);
@@ -65,7 +63,7 @@ export function App(): ReactElement | null {
           documentTitle={{
             formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' | '),
           }}
-          onReady={SplashScreen.hide}
+          onReady={hideSplash}
         >
           <RootNavigator />
           <BackgroundWork />

@@ -29,5 +29,6 @@
   <body>
     <noscript>JavaScriptを有効にしてください。 Please turn JavaScript on.</noscript>
     <div id="root"></div>
+    <div id="splash" aria-hidden="true"></div>
   </body>
 </html>

@@ -2,12 +2,11 @@ import type { RouteInput, RouteName, RouteResponse } from '@karaoke/domain/contr
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { api } from '@/utils/api';
-import { MEMBER_KEY_PREFIX, savedKeys } from './saved-store';
+import { savedKeys } from './saved-store';
 import { onSessionEnd, sessionToken } from './session';
+import { CACHE_KEY_PREFIX } from './storage-keys';
 
 /** What the server last said, by route and input. Screens read it through `useQuery`. */
-
-const KEY_PREFIX = `${MEMBER_KEY_PREFIX}cache.1.`;
 
 export interface CacheEntry<Data = unknown> {
   data?: Data;
@@ -43,7 +42,7 @@ function store(key: string, data: unknown, persist: boolean): void {
     return;
   }
   put(key, { data });
-  if (persist) AsyncStorage.setItem(KEY_PREFIX + key, json).catch(() => undefined);
+  if (persist) AsyncStorage.setItem(CACHE_KEY_PREFIX + key, json).catch(() => undefined);
 }
 
 export function readCached<Name extends RouteName>(
@@ -104,9 +103,9 @@ export function invalidate(...routes: RouteName[]): void {
 }
 
 export async function restoreCache(): Promise<void> {
-  const saved = await AsyncStorage.multiGet(await savedKeys(KEY_PREFIX));
+  const saved = await AsyncStorage.multiGet(await savedKeys(CACHE_KEY_PREFIX));
   const entries = saved.map(([key, json]) => [
-    key.slice(KEY_PREFIX.length),
+    key.slice(CACHE_KEY_PREFIX.length),
     { data: JSON.parse(json ?? 'null') },
   ]);
   useCache.setState({ entries: Object.fromEntries(entries) });

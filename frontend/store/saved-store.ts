@@ -4,9 +4,6 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 const hydrations: Promise<void>[] = [];
 
-/** Keys with this prefix belong to the member, and are removed from the device at sign-out. */
-export const MEMBER_KEY_PREFIX = 'member.';
-
 export type SavedStore<State> = UseBoundStore<StoreApi<State>> & { hydrated: Promise<void> };
 
 /** A store that survives a restart. A full or broken disk only costs the saved copy. */

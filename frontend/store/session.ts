@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { sessionVault } from '@/utils/session-vault';
-import { createSavedStore, MEMBER_KEY_PREFIX, savedKeys, type SavedStore } from './saved-store';
+import { createSavedStore, savedKeys, type SavedStore } from './saved-store';
+import { MEMBER_KEY_PREFIX } from './storage-keys';
 
 export interface Session {
   token: string;

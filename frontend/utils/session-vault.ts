@@ -1,10 +1,10 @@
 import * as SecureStore from 'expo-secure-store';
+import { SESSION_KEY } from '@/store/storage-keys';
 
-const KEY = 'session';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const sessionVault = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS),
-  write: (value: string): Promise<void> => SecureStore.setItemAsync(KEY, value, OPTIONS),
-  erase: (): Promise<void> => SecureStore.deleteItemAsync(KEY, OPTIONS),
+  read: (): Promise<string | null> => SecureStore.getItemAsync(SESSION_KEY, OPTIONS),
+  write: (value: string): Promise<void> => SecureStore.setItemAsync(SESSION_KEY, value, OPTIONS),
+  erase: (): Promise<void> => SecureStore.deleteItemAsync(SESSION_KEY, OPTIONS),
 };

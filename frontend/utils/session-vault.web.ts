@@ -1,12 +1,12 @@
-const KEY = 'session';
+import { SESSION_KEY } from '@/store/storage-keys';
 
 export const sessionVault = {
-  read: async (): Promise<string | null> => localStorage.getItem(KEY),
-  write: async (value: string): Promise<void> => localStorage.setItem(KEY, value),
-  erase: async (): Promise<void> => localStorage.removeItem(KEY),
+  read: async (): Promise<string | null> => localStorage.getItem(SESSION_KEY),
+  write: async (value: string): Promise<void> => localStorage.setItem(SESSION_KEY, value),
+  erase: async (): Promise<void> => localStorage.removeItem(SESSION_KEY),
 };
 
 // Tabs share one session. When another tab signs in or out, this one must not go on as the old member.
 addEventListener('storage', (event) => {
-  if (event.key === KEY) location.reload();
+  if (event.key === SESSION_KEY) location.reload();
 });

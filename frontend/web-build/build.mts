@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { addSplash } from './add-splash.mts';
 import { compileWhileDownloading } from './compile-hint.mts';
 import { writeIconSubset } from './icon-subset.mts';
 import { writeManifest, writeServiceWorker } from './installable.mts';
@@ -38,5 +39,6 @@ execFileSync(
   },
 );
 await compileWhileDownloading(output);
+await addSplash(output);
 await writeManifest(output);
 await writeServiceWorker(output);
