@@ -56,7 +56,7 @@ export const bills = pgTable(
     index('bills_open_index')
       .on(table.branchId)
       .where(sql`${table.status} = 'open'`),
-    index().on(table.branchId, table.businessDate, table.visitedAt).where(isNotNull(table.businessDate)),
+    index().on(table.branchId, table.businessDate, table.visitedAt),
     uniqueIndex().on(table.correctionOfId).where(isNotNull(table.correctionOfId)),
     uniqueIndex().on(table.bookingId).where(isNotNull(table.bookingId)),
   ],

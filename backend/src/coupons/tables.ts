@@ -23,5 +23,5 @@ export const couponGrants = pgTable(
     /** A void took away the rank of this perk after it had been used, so a later void does not bring it back. */
     rankLost: boolean().notNull(),
   },
-  (table) => [index().on(table.memberId)],
+  (table) => [index().on(table.memberId), index().on(table.couponId)],
 );

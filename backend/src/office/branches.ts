@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { BranchRecord } from '@karaoke/domain/branch';
 import type { BranchSummary, Fault } from '@karaoke/domain/contract';
 import { branchFaults, needFaults, type RoomNeed } from '@karaoke/domain/office/branch-faults';
@@ -29,18 +30,25 @@ export function readBranches({ orm }: Queryable, ids: readonly string[]): Promis
   return orm.select().from(branches).where(isAnyOf(branches.id, ids)).orderBy(branches.id);
 }
 
+/** Only an edit of rooms or hours can take anything from those who hold a room. */
+function touchesRooms({ before, after }: BranchEdit): boolean {
+  return !isDeepStrictEqual([before?.rooms, before?.hours], [after.rooms, after.hours]);
+}
+
 /** Takes the lock that booking and seating take, so nobody gets a room between the check and the commit. */
 async function lockNeeds(
   { orm }: Transaction,
-  ids: string[],
+  edits: readonly BranchEdit[],
   now: Instant,
 ): Promise<Map<string, RoomNeed[]>> {
+  const idOf = ({ after }: BranchEdit): string => after.id;
   await orm
     .select({ id: branches.id })
     .from(branches)
-    .where(isAnyOf(branches.id, ids))
+    .where(isAnyOf(branches.id, edits.map(idOf)))
     .orderBy(branches.id)
     .for('no key update');
+  const ids = edits.filter(touchesRooms).map(idOf);
   const rows = await orm
     .select({ hold: roomHolds, partySize: bookings.partySize, stays: bills.stays })
     .from(roomHolds)
@@ -60,11 +68,7 @@ export async function checkBranches(
   edits: readonly BranchEdit[],
   now: Instant,
 ): Promise<(Fault & { branchId: string })[]> {
-  const needs = await lockNeeds(
-    tx,
-    edits.map(({ after }) => after.id),
-    now,
-  );
+  const needs = await lockNeeds(tx, edits, now);
   return edits.flatMap(({ before, after }) =>
     [...branchFaults(after), ...needFaults(before ?? after, after, needs.get(after.id) ?? [], now)].map(
       (fault) => ({
