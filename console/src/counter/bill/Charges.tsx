@@ -42,6 +42,9 @@ function RoomCharge({ bill }: { bill: Bill }): ReactNode {
           <Line key={index} {...describeRoomLine(line, bill)} amount={formatYen(line.yen)} />
         ))}
       </Lines>
+      {bill.roomLines.length === 0 && !bill.unpricedAt && (
+        <Typography color="textSecondary">{t('charges.noTimeYet')}</Typography>
+      )}
       {bill.unpricedAt && (
         <Alert severity="error">
           {t('refusals.no_price', { at: formatDateTime(bill.unpricedAt, language) })}

@@ -33,6 +33,7 @@ export const ja = {
   },
   charges: {
     room: '室料',
+    noTimeYet: 'ご利用時間はまだありません。室料は1分を過ぎると30分単位で加算されます。',
     pricing: { member: '会員料金', regular: '一般料金' },
     saving: { member: '会員料金で{{yen}}お得になりました', regular: '会員証のご提示で{{yen}}お得になります' },
     freeTime: 'フリータイム {{band}}',
@@ -96,6 +97,7 @@ export const en: Wording<typeof ja> = {
   },
   charges: {
     room: 'Room charge',
+    noTimeYet: 'No room time yet. After the first minute it is charged by the half hour.',
     pricing: { member: 'Member pricing', regular: 'Regular pricing' },
     saving: { member: 'Membership saved {{yen}}', regular: 'A member card would save {{yen}}' },
     freeTime: 'Free time, {{band}}',
