@@ -12,7 +12,8 @@ const test = base.extend({
       const appFolder = mkdtempSync(join(tmpdir(), `karaoke-release-${browserName}-`));
       cpSync(process.env.E2E_APP_DIR ?? WEB_FOLDERS.appFolder, appFolder, {
         recursive: true,
-        filter: (file) => !file.endsWith('.br'),
+        // Precompressed copies would be served in place of the files that a test rewrites.
+        filter: (file) => !/\.(br|gz)$/.test(file),
       });
       await use({ appFolder });
       rmSync(appFolder, { recursive: true });
