@@ -23,6 +23,14 @@ describe('the session', () => {
     expect(await savedText()).not.toContain('hana@example.jp');
   });
 
+  test('a reinstalled app starts at Welcome, though the keychain kept the token', async () => {
+    await launch();
+    await AsyncStorage.clear();
+    await relaunch();
+    expect(await screen.findByLabelText('Email address')).toBeVisible();
+    expect(device.secret).toBeNull();
+  });
+
   test('a locked phone keeps its token, and reads it in the foreground', async () => {
     device.secretError = new Error('User interaction is not allowed');
     AppState.currentState = 'background';

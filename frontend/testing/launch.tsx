@@ -8,6 +8,7 @@ import { setLanguage } from '@/store/language';
 import { endSession, useSession } from '@/store/session';
 import { useSignIn } from '@/store/sign-in';
 import { hideToast } from '@/store/toast';
+import { sessionVault } from '@/utils/session-vault';
 import { startApp } from '@/utils/start-app';
 import { device } from './device';
 
@@ -54,7 +55,7 @@ async function start(path: string) {
 
 /** Starts the whole app at an address, such as `/card`. */
 export async function launch(path = '/', { signedIn = true, language = 'en' as Language } = {}) {
-  if (signedIn) device.secret = JSON.stringify(SESSION);
+  if (signedIn) await sessionVault.write(JSON.stringify(SESSION));
   useSignIn.setState({ mailed: null, isEnteringCode: false, claimLinkCode: undefined });
   setLanguage(language);
   await start(path);
