@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { shownBrightness } from '@/testing/device';
 import { launch, pass, press, relaunch } from '@/testing/launch';
@@ -27,6 +28,17 @@ test('using a coupon only shows its code, brightly, until the bill is paid', asy
   expect(screen.getByText('Used on 13 Jan 2027')).toBeVisible();
   expect(screen.queryByTestId('coupon-qr')).toBeNull();
   expect(shownBrightness()).toBe(0.3);
+});
+
+test("a receipt's link is not covered by the coupon's code that was left open", async () => {
+  server.on('GET /me/coupons', listOf([aCoupon()]));
+  await launch('/coupons/welcome');
+  await press('Use this coupon');
+  const [, onLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(async () => onLink({ url: 'karaoke://claim/AB1C2D3E4FG0' }));
+  await pass();
+  expect(screen.getByLabelText('Claim code')).toHaveDisplayValue('AB1C-2D3E-4FG0');
+  expect(screen.queryByTestId('coupon-qr', { includeHiddenElements: true })).toBeNull();
 });
 
 test("a saved coupon expires at Japan's midnight, offline too", async () => {

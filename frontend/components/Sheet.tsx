@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -20,7 +21,9 @@ interface SheetProps {
 export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  // A modal would also cover the screen that a link or a notification opens above its own.
+  const isFocused = useIsFocused();
+  if (!visible || !isFocused) return null;
   return (
     <Modal
       transparent
