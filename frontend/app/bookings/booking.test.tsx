@@ -98,6 +98,17 @@ describe('booking', () => {
     expect(lastSlotQuery()).toEqual({ date: '2027-01-15', minutes: 75, partySize: 2 });
   });
 
+  test('going back from a change of branch returns to the form, and the card stays one tap away', async () => {
+    await launch('/book?branchId=shibuya');
+    await press('21:00', 'radio');
+    await press(/Change branch/);
+    await press('Back');
+    expect(screen.getByRole('radio', { name: '21:00' })).toBeChecked();
+    await press(/Change branch/);
+    await press('Show my card');
+    expect(screen.getByTestId('card-qr')).toBeVisible();
+  });
+
   test("after midnight on the server's clock, the running business day is still on offer", async () => {
     server.aheadOfPhoneMs = Date.parse('2027-01-14T00:10:00+09:00') - Date.now();
     await launch('/book?branchId=shibuya');

@@ -1,5 +1,5 @@
 import type { Booking } from '@karaoke/domain/contract';
-import { useNavigation, StackActions } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingForm } from '@/components/bookings/BookingForm';
@@ -12,6 +12,9 @@ import { useBooking } from '@/utils/bookings/use-bookings';
 import { offerReminders } from '@/utils/push/settings';
 import { type Query, useQuery } from '@/utils/use-query';
 import type { ScreenProps } from '../navigation/routes';
+
+/** The arrow or Android's button, and the swipe on iOS. */
+const STEPS_BACK = ['GO_BACK', 'POP'];
 
 export function BookingScreen({ route: { params } }: ScreenProps<'Booking'>): ReactElement {
   return params?.bookingId ? (
@@ -46,6 +49,11 @@ function BookingFlow({
     { enabled: Boolean(branchId) },
   );
   const title = t(booking ? 'bookings.change' : 'bookings.book');
+
+  // Going back from a change of branch returns to the form, with what was chosen on it.
+  usePreventRemove(isPicking, ({ data: { action } }) =>
+    STEPS_BACK.includes(action.type) ? setPicking(false) : navigation.dispatch(action),
+  );
 
   if (!branchId || isPicking) {
     const pick = (id: string): void => {
