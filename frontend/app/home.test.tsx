@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 // Compiled here, where a slow first run does not count against a test's time.
 import '@/components/motion/motion';
-import { launch, press } from '@/testing/launch';
+import { launch, pass, press, relaunch } from '@/testing/launch';
 import { aCoupon, aMember, anEntry, listOf, SILVER_PERK } from '@/testing/records';
 import { server } from '@/testing/server';
+import { aBooking, holding, TONIGHT } from '@/testing/visits';
 
 test('shows the figures, and each opens its screen', async () => {
   server.on('GET /me/points', listOf([anEntry()]));
@@ -38,6 +39,20 @@ test.each([
   server.on('GET /me', aMember({ nextExpiry: { points: 200, lastDay } }));
   await launch();
   expect(screen.queryAllByText('200 pt will expire soon')).toHaveLength(reminders);
+});
+
+test('offline, a booking that is over gives way to the one after it', async () => {
+  holding(aBooking('2027-01-15T20:00', { id: 'friday' }), TONIGHT);
+  server.on('GET /me/notices', { unclaimedBills: [], nextBooking: TONIGHT });
+  await launch();
+  await pass(2500);
+  expect(screen.getByText(/Wed 13 Jan/)).toBeVisible();
+
+  server.line = 'down';
+  jest.setSystemTime(Date.parse('2027-01-14T12:00+09:00'));
+  await relaunch();
+  expect(screen.getByText(/Fri 15 Jan/)).toBeVisible();
+  expect(screen.queryByText(/Wed 13 Jan/)).toBeNull();
 });
 
 test('the carousel holds only coupons that can be used', async () => {

@@ -15,6 +15,8 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { QueryView, StaleNotice } from '@/components/States';
 import { useServerNow } from '@/store/clock';
+import { useIsOffline } from '@/store/connection';
+import { savedNextBooking } from '@/utils/bookings/use-bookings';
 import { useCoupons } from '@/utils/use-coupons';
 import { useInFront } from '@/utils/use-in-front';
 import { usePointEntries } from '@/utils/use-point-entries';
@@ -27,6 +29,7 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useServerNow(MINUTE_MS, useInFront());
+  const isOffline = useIsOffline();
   const member = useQuery('GET /me');
   const notices = useQuery('GET /me/notices');
   const coupons = useCoupons();
@@ -59,7 +62,9 @@ export function HomeScreen(): ReactElement {
 
       <Section title={t('home.nextBooking')} action={viewAll(() => navigation.navigate('MyBookings'))}>
         <QueryView query={notices} hideStale>
-          {({ nextBooking }) => <NextBooking booking={nextBooking} />}
+          {({ nextBooking }) => (
+            <NextBooking booking={isOffline ? savedNextBooking(nextBooking, now) : nextBooking} />
+          )}
         </QueryView>
       </Section>
 

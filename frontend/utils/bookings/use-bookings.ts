@@ -1,3 +1,4 @@
+import { isAwaited } from '@karaoke/domain/booking';
 import type { Booking, RouteResponse } from '@karaoke/domain/contract';
 import { type Instant, SECOND_MS } from '@karaoke/domain/time';
 import { useEffect } from 'react';
@@ -32,6 +33,12 @@ export function useBooking(id: string): Query<Booking> & { now: Instant } {
   const { error, refresh } = listed ? list : single;
   const booking = listed ?? single.data;
   return { data: booking && asOf(booking, list.now), error, refresh, now: list.now };
+}
+
+/** The next booking by the saved list, which unlike the saved notice knows what follows one that is over. */
+export function savedNextBooking(notice: Booking | null, now: Instant): Booking | null {
+  const saved = readCached('GET /bookings', NEWEST_BOOKINGS)?.items ?? (notice ? [notice] : []);
+  return saved.filter((booking) => isAwaited(asOf(booking, now).status)).at(-1) ?? null;
 }
 
 /** Puts the server's answer to a write into the saved list, ahead of the next read. */
