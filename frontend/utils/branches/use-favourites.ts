@@ -1,4 +1,5 @@
 import { readCached, setCached } from '@/store/cache';
+import { sessionToken } from '@/store/session';
 import { api } from '../api';
 import { useQuery } from '../use-query';
 
@@ -7,9 +8,11 @@ export function useFavouriteIds(): string[] {
 }
 
 export async function setFavourite(branchId: string, isFavourite: boolean): Promise<void> {
+  const token = sessionToken();
   await api(isFavourite ? 'PUT /me/favourites/:id' : 'DELETE /me/favourites/:id', {
     params: { id: branchId },
   });
+  if (token !== sessionToken()) return;
   const others = readCached('GET /me/favourites')?.items.filter((item) => item.branchId !== branchId) ?? [];
   setCached('GET /me/favourites', { items: isFavourite ? [{ branchId }, ...others] : others, next: null });
 }
