@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput, TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import { failureText } from '@/utils/failure-text';
 import { profileErrors, type ProfileValues } from '@/utils/profile-rules';
 import { useAction } from '@/utils/use-action';
@@ -19,6 +19,8 @@ interface ProfileFormProps {
   onDirtyChange?: (isDirty: boolean) => void;
 }
 
+// Android lacks the keypad of iOS, and would show the Japanese keyboard in its place.
+const DATE_KEYPAD = Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
 const BLANK: ProfileValues = { displayName: '', phone: '', birthDate: '' };
 
 export function ProfileForm({
@@ -60,6 +62,7 @@ export function ProfileForm({
           {...field('displayName')}
           autoComplete="nickname"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => phone.current?.focus()}
         />
         <Field
@@ -68,12 +71,13 @@ export function ProfileForm({
           inputMode="tel"
           autoComplete="tel"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => birthDate.current?.focus()}
         />
         <Field
           {...field('birthDate')}
           ref={birthDate}
-          keyboardType="numbers-and-punctuation"
+          keyboardType={DATE_KEYPAD}
           enterKeyHint="done"
           onSubmitEditing={form.submitForm}
         />
