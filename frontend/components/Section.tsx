@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   head: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
-  action: { justifyContent: 'center', marginVertical: -spacing.sm },
+  action: { alignItems: 'flex-end', justifyContent: 'center', marginVertical: -spacing.sm },
 });

@@ -9,7 +9,7 @@ export const bookings = defineMessages({
     keepBranch: '店舗を変更しない',
     lastBranch: '前回の店舗',
     browse: 'エリアや設備から探す',
-    more_other: 'ほかに{{count}}店舗あります。ことばを追加して絞り込んでください。',
+    more_other: 'ほかに{{count}}店舗あります。キーワードを追加して絞り込んでください。',
     date: '日付',
     today: '本日',
     length: '利用時間',

@@ -21,7 +21,7 @@ export const branches = defineMessages({
     show_other: '{{count}}店舗を表示',
     count_other: '{{count}}店舗',
     none: '該当する店舗がありません',
-    noneHint: '条件を減らすか、別のことばでお探しください。',
+    noneHint: '条件を減らすか、別のキーワードでお探しください。',
     view: '表示方法',
     list: 'リスト',
     map: '地図',

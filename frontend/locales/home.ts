@@ -16,7 +16,7 @@ export const home = defineMessages({
     nextBooking: '次のご予約',
     noBooking: 'ご予約はありません',
     noBookingHint: '当日のご予約も、アプリですぐに確定します。',
-    book: '部屋を予約する',
+    book: 'ルームを予約する',
     bookingTime: '{{day}} {{from}}〜{{to}}',
     bookingParty_other: '{{branch}}・{{count}}名',
     recent: '最近のポイント',

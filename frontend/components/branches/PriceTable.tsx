@@ -32,7 +32,8 @@ export function PriceTable({ branch }: { branch: BranchDetail }): ReactElement {
       <Card>
         {rows.length > 0 ? <Rows rows={rows} /> : <Text>{t('branches.noPrices')}</Text>}
         <Text variant="caption" muted>
-          {t('branches.priceNote')}{' '}
+          {t('branches.priceNote')}
+          {'\n'}
           {t(branch.fridayIsWeekend ? 'branches.weekendDaysWithFriday' : 'branches.weekendDays')}
         </Text>
       </Card>
