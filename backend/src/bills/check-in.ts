@@ -17,6 +17,7 @@ import {
   blankPart,
   insertBill,
   lockOpenBill,
+  partOf,
   savePart,
   type Till,
   updateBill,
@@ -93,8 +94,8 @@ export async function checkInOnto(
   const { roomId, plannedMinutes, ...rest } = edit;
   const bill = await seatBooked(tx, till, await editBill(tx, till, billId, rest), booking, edit);
   updateBill(tx, bill);
-  const part = participants.find((each) => each.part.memberId === booking.memberId)?.part;
-  savePart(tx, { ...(part ?? blankPart(bill.id, booking.memberId, till.now)), listed: true });
+  const parts = participants.map(({ part }) => part);
+  savePart(tx, { ...partOf(parts, bill.id, booking.memberId, till.now), listed: true });
   return bill;
 }
 

@@ -14,7 +14,7 @@ import { found } from '../http/records';
 import { lockOwnAccount } from '../points/locked-account';
 import { memberView, readAccount } from '../points/member-view';
 import { earn } from './earning';
-import { blankPart, savePart } from './records';
+import { partOf, savePart } from './records';
 import { billMembers, bills, claimCodes, claimGuesses, PAID_TOTAL_YEN } from './tables';
 
 const WELL_FORMED = new RegExp(`^[0-9A-Z]{${CLAIM.codeLength}}$`);
@@ -106,7 +106,7 @@ async function claim(
     totalYen,
     multiplierHundredths,
   });
-  const before = parts.find((part) => part.memberId === memberId) ?? blankPart(billId, memberId, now);
+  const before = partOf(parts, billId, memberId, now);
   savePart(tx, { ...before, earnedPoints: points, multiplierHundredths, paidAt: visitedAt });
   if (places > bill.places) setPlaces(tx, { billId, places });
   return {

@@ -130,6 +130,11 @@ export function blankPart(billId: string, memberId: string, now: Instant): PartR
   };
 }
 
+/** The member's part among a bill's parts, or a blank one if they have none yet. */
+export function partOf(parts: readonly PartRow[], billId: string, memberId: string, now: Instant): PartRow {
+  return parts.find((part) => part.memberId === memberId) ?? blankPart(billId, memberId, now);
+}
+
 /** Paid, and perhaps voided since. */
 export function wasPaid(bill: BillRow): bill is PaidBillRow {
   return bill.status !== 'open';

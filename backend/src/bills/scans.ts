@@ -15,7 +15,7 @@ import { findMemberByNo } from '../members/members';
 import { lockAccount, type LockedAccount } from '../points/locked-account';
 import { logAction } from '../staff/log';
 import {
-  blankPart,
+  partOf,
   loadBill,
   lockBillAndAccounts,
   lockOpenBill,
@@ -126,7 +126,7 @@ export async function scanOnto(
   if (others.length >= BILL.maxGuests) throw new Refusal('too_many_members');
 
   const { outcome, change } = await effectOf(tx, till, bill.id, scan, ledger);
-  const before = parts.find((part) => part.memberId === memberId) ?? blankPart(bill.id, memberId, till.now);
+  const before = partOf(parts, bill.id, memberId, till.now);
   savePart(tx, { ...before, listed: true, ...change });
   const after = await loadBill(tx, till, bill.id);
   const { memberNo } = known(after.participants.find(({ part }) => part.memberId === memberId)?.member);

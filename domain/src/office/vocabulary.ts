@@ -4,7 +4,6 @@ export const SHEETS = ['branches', 'prices', 'rooms', 'menu'] as const;
 export type SheetName = (typeof SHEETS)[number];
 
 export const LOG_SUBJECTS = ['branch', 'coupon', 'chain', 'staff', 'member', 'bill'] as const;
-export type LogSubject = (typeof LOG_SUBJECTS)[number];
 
 export const FAULT_KINDS = [
   // One value
@@ -48,7 +47,6 @@ export const FAULT_KINDS = [
   'changed_by_excel',
   'error_value',
 ] as const;
-export type FaultKind = (typeof FAULT_KINDS)[number];
 
 export const OFFICE = {
   maxFileBytes: 16 * 1024 * 1024,
