@@ -52,7 +52,7 @@ export const COLUMNS = {
   rooms: {
     id: BRANCH_ID,
     branchName: BRANCH_NAME,
-    name: ['部屋名', 'Room', '部屋番号'],
+    name: ['部屋名', 'Room', '部屋番号', 'ルーム名', 'ルーム番号'],
     capacity: ['定員', 'Capacity'],
     machine: ['機種', 'Machine'],
   },

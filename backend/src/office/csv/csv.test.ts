@@ -133,6 +133,7 @@ describe('an import', () => {
       'full-width headers and numbers',
       (clean) => clean.replace('店舗ID', ' 店舗　ＩＤ').replace(',4,', ',４,'),
     ],
+    ['the screens’ word for a room', (clean) => clean.replace('部屋名', 'ルーム名')],
     ['reordered columns', (clean) => stringify(parse(clean).map((row) => row.reverse()))],
     [
       'pasted spaces and decomposed kana',

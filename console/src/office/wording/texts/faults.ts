@@ -17,10 +17,10 @@ export const ja = {
     price_gap: '{{dayType}}の{{time}}から、営業時間内なのに30分料金がありません。',
     price_overlap: '{{dayType}}の{{time}}に、30分料金の時間帯が重なっています。',
     too_many_free_times: '{{dayType}}のフリータイムは{{limit}}件までです。',
-    rooms_without_prices: '部屋のある店舗には料金表が必要です。先に料金表を登録してください。',
-    room_needed: '部屋「{{room}}」は{{holder}}が使うため、削除も名前の変更もできません。',
-    seats_needed: '部屋「{{room}}」は{{holder}}が{{limit}}名で使うため、定員を減らせません。',
-    hours_needed: '部屋「{{room}}」の{{holder}}が営業時間外になります。',
+    rooms_without_prices: 'ルームのある店舗には料金表が必要です。先に料金表を登録してください。',
+    room_needed: 'ルーム「{{room}}」は{{holder}}が使うため、削除も名前の変更もできません。',
+    seats_needed: 'ルーム「{{room}}」は{{holder}}が{{limit}}名で使うため、定員を減らせません。',
+    hours_needed: 'ルーム「{{room}}」の{{holder}}が営業時間外になります。',
     window_reversed: '開始日以降の日付にしてください。',
     lowest_rank_above_zero: '最初のランクは0ポイントから始まります。',
     lowest_rank_with_perks: '最初のランクには特典を設定できません。',
@@ -28,7 +28,7 @@ export const ja = {
     operator_with_branch: '本部のログインには店舗を設定できません。',
     last_operator: '本部にログインできる人がいなくなります。先に別の本部ログインを追加してください。',
     branch_in_use:
-      'この店舗には伝票・予約・スタッフ・クーポンのいずれかがあるため削除できません。閉店する場合は、部屋をすべて削除するとアプリに表示されなくなります。',
+      'この店舗には伝票・予約・スタッフ・クーポンのいずれかがあるため削除できません。閉店する場合は、ルームをすべて削除するとアプリに表示されなくなります。',
     coupon_in_use:
       '会員に配布済み、またはランク特典のため削除できません。終了する場合は終了日を変更してください。',
     not_csv: 'CSVファイルとして読み込めません。Excelで「CSV UTF-8」形式で保存してください。',

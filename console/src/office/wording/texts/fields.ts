@@ -20,7 +20,7 @@ export const ja = {
     day: '曜日',
     open: '開店',
     close: '閉店',
-    rooms: '部屋',
+    rooms: 'ルーム',
     capacity: '定員',
     machine: '機種',
     prices: '料金表',
