@@ -1,3 +1,4 @@
+import { couponTerms, couponTitle } from '@karaoke/client/coupon-wording';
 import { formatDate } from '@karaoke/client/format';
 import type { MemberCoupon } from '@karaoke/domain/contract';
 import { type ReactElement, useState } from 'react';
@@ -14,7 +15,7 @@ import { EmptyState, QueryView } from '@/components/States';
 import { Text } from '@/components/Text';
 import { useIsOffline } from '@/store/connection';
 import { useLanguage } from '@/store/language';
-import { couponTerms, couponTitle, findCoupon } from '@/utils/coupon';
+import { findCoupon } from '@/utils/coupon';
 import { useCoupons } from '@/utils/use-coupons';
 import { useInFront } from '@/utils/use-in-front';
 import { usePolling } from '@/utils/use-polling';

@@ -4,14 +4,6 @@ import { dateOf, type IsoDate } from '@karaoke/domain/time';
 import type { Language } from '@karaoke/domain/vocabulary';
 import { i18n } from './i18n';
 
-export function couponTitle(coupon: Coupon, language: Language): string {
-  return (language === 'en' && coupon.titleEn) || coupon.title;
-}
-
-export function couponTerms(coupon: Coupon, language: Language): string {
-  return (language === 'en' && coupon.termsEn) || coupon.terms;
-}
-
 /** Using a coupon gives it a new id, so the old one then leads to its latest use. */
 export function findCoupon(coupons: MemberCoupon[], id: string): MemberCoupon | undefined {
   const uses = coupons.filter((coupon) => coupon.couponId === id);

@@ -35,6 +35,10 @@ export function chooseLanguage(language: Language): void {
   void i18n.changeLanguage(language);
 }
 
+export function currentLanguage(): Language {
+  return i18n.resolvedLanguage as Language;
+}
+
 export function useLanguage(): Language {
   return useTranslation().i18n.resolvedLanguage as Language;
 }

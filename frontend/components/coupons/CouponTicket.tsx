@@ -1,3 +1,4 @@
+import { couponTitle } from '@karaoke/client/coupon-wording';
 import type { MemberCoupon } from '@karaoke/domain/contract';
 import type { IsoDate } from '@karaoke/domain/time';
 import type { ReactElement } from 'react';
@@ -6,7 +7,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useLanguage } from '@/store/language';
 import { radii, spacing, tones } from '@/styles/theme';
 import { useLayoutWidth } from '@/styles/use-layout-width';
-import { couponDateText, couponTitle, discountText } from '@/utils/coupon';
+import { couponDateText, discountText } from '@/utils/coupon';
 import { Card } from '../Card';
 import { StatusPill } from '../Pills';
 import { RankBadge } from '../rank/RankBadge';

@@ -1,10 +1,10 @@
+import { couponTitle } from '@karaoke/client/coupon-wording';
 import type { Coupon } from '@karaoke/domain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/store/language';
 import { colors, spacing } from '@/styles/theme';
-import { couponTitle } from '@/utils/coupon';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 

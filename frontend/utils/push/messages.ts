@@ -1,10 +1,10 @@
+import { couponTitle } from '@karaoke/client/coupon-wording';
 import { formatTime } from '@karaoke/client/format';
 import { isAwaited } from '@karaoke/domain/booking';
 import type { Booking, MemberCoupon } from '@karaoke/domain/contract';
 import { subMinutes } from 'date-fns/subMinutes';
 import { serverNow } from '@/store/clock';
 import { currentLanguage } from '@/store/language';
-import { couponTitle } from '../coupon';
 import { i18n } from '../i18n';
 import type { PushMessage, Reminder } from './push-service';
 

@@ -1,3 +1,4 @@
+import { couponTitle } from '@karaoke/client/coupon-wording';
 import { formatDateTime, formatYen } from '@karaoke/client/format';
 import type { Bill, BillItem } from '@karaoke/domain/contract';
 import AddRounded from '@mui/icons-material/AddRounded';
@@ -14,7 +15,7 @@ import { Section } from '../../components/Section';
 import { clearVerdict } from '../scan/verdict';
 import { useWords } from '../wording';
 import { describeRefusal } from '../wording/refusals';
-import { couponTitle, describeRoomLine } from '../wording/terms';
+import { describeRoomLine } from '../wording/terms';
 import { useBillWrite } from '../writes';
 import { DiscardDialog } from './DiscardDialog';
 import { DiscountDialog } from './DiscountDialog';
@@ -86,6 +87,7 @@ function ItemLine({ item, onMore }: { item: BillItem; onMore: (more: number) => 
 /** Everything that makes up the total, in the order in which it is worked out. */
 export function Charges({ bill }: { bill: Bill }): ReactNode {
   const t = useWords();
+  const language = useLanguage();
   const isManager = useIsManager();
   const write = useBillWrite();
   const [open, setOpen] = useState<keyof typeof DIALOGS | null>(null);
@@ -126,7 +128,7 @@ export function Charges({ bill }: { bill: Bill }): ReactNode {
             {bill.coupon && (
               <Line
                 label={t('charges.coupon')}
-                detail={couponTitle(bill.coupon)}
+                detail={couponTitle(bill.coupon, language)}
                 amount={formatYen(-bill.coupon.yen)}
               >
                 <IconButton aria-label={t('bill.removeCoupon')} onClick={removeCoupon}>

@@ -1,3 +1,4 @@
+import { couponTitle } from '@karaoke/client/coupon-wording';
 import { formatDateTime, formatYen } from '@karaoke/client/format';
 import { colors } from '@karaoke/client/tokens';
 import type { Bill } from '@karaoke/domain/contract';
@@ -9,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useLanguage } from '../../i18n';
 import { type Figure, Figures } from '../parts/Figures';
 import { useWords } from '../wording';
-import { couponTitle, describeRoom, describeRoomLine, paymentFigures } from '../wording/terms';
+import { describeRoom, describeRoomLine, paymentFigures } from '../wording/terms';
 import { ReceiptPaper } from './ReceiptPaper';
 
 function Block({ centred, children }: { centred?: boolean; children: ReactNode }): ReactNode {
@@ -93,7 +94,7 @@ export function Receipt({ bill, isCopy }: { bill: Bill; isCopy: boolean }): Reac
             ]),
             bill.manualDiscount && [t('charges.discount'), formatYen(-bill.manualDiscount.yen)],
             bill.coupon && [
-              `${t('charges.coupon')} ${couponTitle(bill.coupon)}`,
+              `${t('charges.coupon')} ${couponTitle(bill.coupon, language)}`,
               formatYen(-bill.coupon.yen),
             ],
           ]}

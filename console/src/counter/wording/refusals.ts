@@ -2,8 +2,7 @@ import { ApiError } from '@karaoke/client/api';
 import { formatDateTime, formatTime, formatYen } from '@karaoke/client/format';
 import type { Bill } from '@karaoke/domain/contract';
 import { BILL } from '@karaoke/domain/limits';
-import type { Language } from '@karaoke/domain/vocabulary';
-import { i18n } from '../../i18n';
+import { currentLanguage } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
 import { words } from '.';
 import { ja } from './texts/refusals';
@@ -28,7 +27,7 @@ export function describeRefusal(error: Error, bill?: Bill): string {
   if (!(code in ja.refusals)) return describeFailure(error);
   return words(`refusals.${code as keyof typeof ja.refusals}`, {
     total: formatYen(bill?.totalYen ?? problem.totalYen ?? 0),
-    at: problem.at && formatDateTime(problem.at, i18n.resolvedLanguage as Language),
+    at: problem.at && formatDateTime(problem.at, currentLanguage()),
     name:
       bill?.members.find(({ memberNo }) => memberNo === problem.memberNo)?.displayName ?? problem.memberNo,
   });

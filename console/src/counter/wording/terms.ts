@@ -14,10 +14,6 @@ export function describeMinutes(total: number): string {
   return words(minutes === 0 ? 'length.hours' : 'length.both', { hours, minutes });
 }
 
-export function couponTitle({ title, titleEn }: NonNullable<Bill['coupon']>): string {
-  return (i18n.resolvedLanguage === 'en' && titleEn) || title;
-}
-
 /** Which price applied, and the sum behind the line. Where guests came and went, it says whose it is. */
 export function describeRoomLine(line: RoomLine, { stays }: Bill): { label: string; detail: string } {
   const stay = stays.length > 1 ? stays[line.stay] : undefined;

@@ -1,11 +1,11 @@
 import { ApiError } from '@karaoke/client/api';
+import { couponTitle } from '@karaoke/client/coupon-wording';
 import { formatNumber, formatYen } from '@karaoke/client/format';
 import type { ScannedBill } from '@karaoke/domain/contract';
-import { i18n } from '../../i18n';
+import { currentLanguage, i18n } from '../../i18n';
 import type { Verdict } from '../scan/verdict';
 import { words } from '.';
 import { describeRefusal } from './refusals';
-import { couponTitle } from './terms';
 
 export interface VerdictText {
   headline: string;
@@ -21,7 +21,7 @@ function scanFacts({ scan, members, coupon }: ScannedBill): Record<string, strin
     name: member?.displayName,
     rank: member && i18n.t(`ranks.${member.rankId}`),
     points: formatNumber(member?.spendablePoints ?? 0),
-    coupon: coupon ? couponTitle(coupon) : undefined,
+    coupon: coupon ? couponTitle(coupon, currentLanguage()) : undefined,
     yen: formatYen(coupon?.yen ?? 0),
   };
 }

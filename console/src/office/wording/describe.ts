@@ -5,8 +5,9 @@ import type { Fault, ProblemDetails } from '@karaoke/domain/contract';
 import { Refusal } from '@karaoke/domain/refusal';
 import { RANK_IDS } from '@karaoke/domain/vocabulary';
 import type { Words } from '.';
+import { currentLanguage } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
-import { currentLanguage, fieldLabel, showValue, wordsOr } from './values';
+import { fieldLabel, showValue, wordsOr } from './values';
 
 /** Fields that are written the same way share the words for what is expected. */
 const WRITTEN_AS: [fields: RegExp, kind: string][] = [

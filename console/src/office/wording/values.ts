@@ -10,9 +10,9 @@ import {
   UNIT_TERMS,
   YES_NO_TERMS,
 } from '@karaoke/domain/office/terms';
-import type { Language, RankId, StaffRole } from '@karaoke/domain/vocabulary';
+import type { RankId, StaffRole } from '@karaoke/domain/vocabulary';
 import type { Words } from '.';
-import { i18n } from '../../i18n';
+import { currentLanguage, i18n } from '../../i18n';
 import { ja } from './texts/fields';
 
 const TERMS: Record<string, Terms> = {
@@ -23,10 +23,6 @@ const TERMS: Record<string, Terms> = {
 };
 const FIELD_ORDER = Object.keys(ja.fields);
 const DATE_FIELDS = ['date', 'validFrom', 'validTo', 'birthDate'];
-
-export function currentLanguage(): Language {
-  return i18n.resolvedLanguage as Language;
-}
 
 /** For a key made from data, which a newer server may have added to. */
 export function wordsOr(t: Words, key: string, fallback: string): string {
