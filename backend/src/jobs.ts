@@ -17,7 +17,12 @@ const JOBS = [
   clearOldStaffSessions,
 ];
 
-/** Housekeeping. Safe in any number of processes at once, and no answer of the API waits for it. */
+/**
+ * Housekeeping. Safe in any number of processes at once, and no answer of the API waits for it.
+ * Every job has its turn, and the failures are thrown together at the end.
+ */
 export async function runScheduledWork({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {
-  for (const job of JOBS) await job(db, now());
+  const failures: unknown[] = [];
+  for (const job of JOBS) await job(db, now()).catch((error: unknown) => failures.push(error));
+  if (failures.length > 0) throw new AggregateError(failures, 'Scheduled work failed');
 }

@@ -35,6 +35,15 @@ test("a database error is logged with its code and constraint, and without the q
   });
 });
 
+test('each of several failures is logged, without its message', () => {
+  const { lines, log } = capture();
+  log.error(
+    new AggregateError([Object.assign(new Error('hanako'), { code: '42P01' }), new TypeError('hanako')]),
+  );
+  expect(JSON.parse(lines[0]!).err.errors).toMatchObject([{ code: '42P01' }, { type: 'TypeError' }]);
+  expect(lines.join()).not.toContain('hanako');
+});
+
 test('a request is logged by its route, without its URL, headers or address', async () => {
   const { lines, log } = capture();
   const app = Fastify({ loggerInstance: log, logController: new RequestLog() });

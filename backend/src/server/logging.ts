@@ -22,6 +22,7 @@ function describeError(error: unknown): Record<string, unknown> {
     ...Object.fromEntries(Object.entries(error).filter(([field]) => SAFE_FIELDS.includes(field))),
     stack: frames.filter((line) => line.startsWith('    at ')).map((line) => line.trim()),
     cause: error.cause === undefined ? undefined : describeError(error.cause),
+    errors: error instanceof AggregateError ? error.errors.map(describeError) : undefined,
   };
 }
 
