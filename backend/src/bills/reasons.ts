@@ -15,5 +15,5 @@ const selectProfiles = query((orm, $: { id: string }) =>
 
 /** A bill outlives its members, so a reason is kept without what would identify them. */
 export async function reasonToKeep(db: Queryable, bill: { id: string }, typed: string): Promise<string> {
-  return (await selectProfiles(db, bill)).reduce(withoutPersonalData, typed);
+  return withoutPersonalData(typed, ...(await selectProfiles(db, bill)));
 }

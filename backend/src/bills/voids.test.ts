@@ -97,3 +97,10 @@ test('a corrected copy keeps places that staff had raised, and otherwise follows
   });
   expect((await chain.pay(copy)).places).toBe(2);
 });
+
+test('a reason loses email addresses even if no member is on the bill', async () => {
+  const body = { reason: 'hanako@example.com から連絡' };
+  expect(
+    await chain.manager.call('POST /counter/bills/:id/void', { params: await chain.paidBill(1000), body }),
+  ).toMatchObject({ voided: { reason: '*** から連絡' } });
+});
