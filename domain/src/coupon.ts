@@ -21,6 +21,10 @@ function isOpenToRank(coupon: Coupon, rankId: RankId): boolean {
   return coupon.rankOnly === null || reachesRank(rankId, coupon.rankOnly);
 }
 
+function isPerk(coupon: Coupon, ranks: readonly RankRule[]): boolean {
+  return ranks.some((rank) => rank.perkCouponIds.includes(coupon.id));
+}
+
 /** The coupons that are no rank's perk, once their window has begun, for a member of this rank. */
 export function generalCoupons(
   coupons: readonly Coupon[],
@@ -28,9 +32,8 @@ export function generalCoupons(
   rankId: RankId,
   today: IsoDate,
 ): Coupon[] {
-  const perkIds = new Set(ranks.flatMap((rank) => rank.perkCouponIds));
   return coupons.filter(
-    (coupon) => !perkIds.has(coupon.id) && coupon.validFrom <= today && isOpenToRank(coupon, rankId),
+    (coupon) => !isPerk(coupon, ranks) && coupon.validFrom <= today && isOpenToRank(coupon, rankId),
   );
 }
 
@@ -38,13 +41,16 @@ export function generalCoupons(
 export function couponObstacle(
   coupon: Coupon,
   grant: Grant,
+  ranks: readonly RankRule[],
   visit: { branchId: string; rankId: RankId; today: IsoDate },
 ): RefusalReason | null {
   if (grant.usedAt !== null) return 'used';
   if (visit.today < coupon.validFrom) return 'not_started';
   if (visit.today > coupon.validTo) return 'expired';
   if (coupon.branchIds !== 'all' && !coupon.branchIds.includes(visit.branchId)) return 'other_branch';
-  return grant.perkOfRankId === null && !isOpenToRank(coupon, visit.rankId) ? 'rank_too_low' : null;
+  if (grant.perkOfRankId !== null) return null;
+  if (isPerk(coupon, ranks)) return 'withdrawn';
+  return isOpenToRank(coupon, visit.rankId) ? null : 'rank_too_low';
 }
 
 /** The perks of the ranks gained, except those still held, used in the last 12 months or past their window. */
@@ -56,7 +62,9 @@ export function perksToGrant(
 ): { coupon: Coupon; rankId: RankId }[] {
   const blocked = new Set(
     grants
-      .filter(({ usedAt }) => usedAt === null || addYears(dateOf(usedAt), 1) >= today)
+      .filter(({ usedAt, perkOfRankId }) =>
+        usedAt === null ? perkOfRankId !== null : addYears(dateOf(usedAt), 1) >= today,
+      )
       .map(({ couponId }) => couponId),
   );
   return gained.flatMap((rank) =>

@@ -86,7 +86,7 @@ async function scanCoupon(
   const grant = known(await findGrant(tx, { code }));
   const coupon = known(catalog.coupons.get(grant.couponId));
   const rankId = rankOf(catalog.ranks, ledger.account).id;
-  const reason = couponObstacle(coupon, grant, { branchId, rankId, today: dateOf(now) });
+  const reason = couponObstacle(coupon, grant, catalog.ranks, { branchId, rankId, today: dateOf(now) });
   if (reason) throw new Refusal('coupon_not_valid', { reason });
   const { title, titleEn, discountType, value } = coupon;
   clearCoupon(tx, { billId });

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@karaoke/domain/time';
+import { eq } from 'drizzle-orm';
 import { beforeAll, expect, test } from 'vitest';
-import { coupons } from '../catalog/tables';
+import { coupons, ranks } from '../catalog/tables';
 import type { Caller } from '../testing/caller';
 import { useChain } from '../testing/chain';
 
@@ -25,6 +26,7 @@ beforeAll(async () => {
   await chain.db.orm.insert(coupons).values([
     { ...coupon, id: 'one-day', validTo: '2027-01-13', branchIds: 'all' },
     { ...coupon, id: 'elsewhere', validTo: '2027-12-31', branchIds: ['hokkaido-01'] },
+    { ...coupon, id: 'later-a-perk', validTo: '2027-12-31', branchIds: 'all' },
   ]);
 });
 
@@ -103,4 +105,20 @@ test('a perk is granted again only a year after it was used', async () => {
   expect((await chain.earn(guest, 100_000)).rankUp).toEqual({ rankId: 'silver', perks: [] });
   await chain.advance(367 * DAY_MS);
   expect((await chain.earn(guest, 100_000)).rankUp).toMatchObject({ perks: [{ id: 'silver-perk' }] });
+});
+
+test('a coupon that becomes a perk is withdrawn from those who saw it, until they reach its rank', async () => {
+  const guest = await chain.signUp();
+  const code = await codeOf(guest, 'later-a-perk');
+  await chain.db.orm
+    .update(ranks)
+    .set({ perkCouponIds: ['later-a-perk'] })
+    .where(eq(ranks.id, 'gold'));
+  const bill = await chain.openBill(1000);
+  expect(await couponsOf(guest, 'later-a-perk')).toEqual([]);
+  await expect.soft(chain.scan(bill, code)).rejects.toThrow(/coupon_not_valid.*withdrawn/);
+
+  await chain.earn(guest, 300_000);
+  expect(await couponsOf(guest, 'later-a-perk')).toMatchObject([{ code, perkOfRankId: 'gold' }]);
+  expect(await chain.pay(await chain.scan(bill, code))).toMatchObject({ totalYen: 900 });
 });

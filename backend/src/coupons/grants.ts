@@ -29,6 +29,10 @@ const markRankLost = command((orm, $: { code: string }) =>
   orm.update(couponGrants).set({ rankLost: true }).where(eq(couponGrants.code, $.code)),
 );
 
+const markAsPerk = command((orm, $: { code: string; rankId: RankId }) =>
+  orm.update(couponGrants).set({ perkOfRankId: $.rankId }).where(eq(couponGrants.code, $.code)),
+);
+
 export const setUsedAt = command((orm, $: { code: string; usedAt: Instant | null }) =>
   orm.update(couponGrants).set({ usedAt: $.usedAt }).where(eq(couponGrants.code, $.code)),
 );
@@ -67,8 +71,14 @@ export async function grantPerks(
 ): Promise<Coupon[]> {
   const gained = ranksBetween(catalog.ranks, from, to);
   if (gained.length === 0) return [];
-  const perks = perksToGrant(gained, catalog.coupons, await grantsOf(tx, { memberId }), dateOf(now));
-  for (const { coupon, rankId } of perks) grant(tx, memberId, coupon.id, rankId);
+  const grants = await grantsOf(tx, { memberId });
+  const perks = perksToGrant(gained, catalog.coupons, grants, dateOf(now));
+  for (const { coupon, rankId } of perks) {
+    // A grant from before the coupon became a perk may be on an open bill, so a second could be used as well.
+    const earlier = grants.find(({ couponId, usedAt }) => couponId === coupon.id && usedAt === null);
+    if (earlier) markAsPerk(tx, { code: earlier.code, rankId });
+    else grant(tx, memberId, coupon.id, rankId);
+  }
   return perks.map(({ coupon }) => coupon);
 }
 
