@@ -115,6 +115,24 @@ export function isDue(hours: readonly OpeningHours[], startAt: Instant, now: Ins
   );
 }
 
+/**
+ * Which of a member's due bookings, soonest first, they mean at the counter. Once they are in a room, one that
+ * is hours away is not meant: their card has only been scanned again.
+ */
+export function meantOnArrival<B extends { status: BookingStatus; startAt: Instant }>(
+  bookings: readonly B[],
+  now: Instant,
+): B | undefined {
+  const awaited = bookings.find((booking) => isAwaited(statusAt(booking, now)));
+  if (awaited && awaited.startAt - now <= EARLY_ARRIVAL_MS) return awaited;
+  return bookings.findLast(({ status }) => status === 'checkedIn') ?? awaited ?? bookings.at(-1);
+}
+
+/** Whether a member may hold all these awaited bookings. One that has started does not count. */
+export function isWithinLimit(awaited: readonly { startAt: Instant }[], now: Instant): boolean {
+  return awaited.filter(({ startAt }) => startAt >= now).length <= BOOKING.maxUpcoming;
+}
+
 /** The last moment to change or cancel; that very moment is still in time. */
 export function changeDeadline(startAt: Instant): Instant {
   return startAt - BOOKING.changeCutOffMinutes * MINUTE_MS;

@@ -1,7 +1,9 @@
+import { periodOf } from './booking';
 import type { BillInput } from './contract/counter';
 import { BILL } from './limits';
 import { invalid } from './refusal';
 import type { TimedStay } from './room-charge';
+import { occupiedPeriod } from './rooms';
 import { sumOf } from './sum';
 import { HOUR_MS, type Instant, MINUTE_MS } from './time';
 
@@ -21,9 +23,28 @@ export function guestsOf(stays: readonly Stay[]): number {
   return sumOf(stays, (stay) => stay.guests);
 }
 
+/** The latest of the ends that have been named, or the main stay's start. */
+function knownEndOf(stays: Stays): Instant {
+  return Math.max(stays[0].startedAt, ...stays.flatMap(({ endedAt }) => endedAt ?? []));
+}
+
 /** How long to hold a room for a party that has named no planned length. */
-export function likelyMinutes({ startedAt, endedAt }: Stay): number {
-  return Math.max(BILL.defaultPlannedMinutes, Math.ceil(((endedAt ?? startedAt) - startedAt) / MINUTE_MS));
+export function likelyMinutes(stays: Stays): number {
+  return Math.max(BILL.defaultPlannedMinutes, minutesToKnownEnd(stays));
+}
+
+function minutesToKnownEnd(stays: Stays): number {
+  return Math.ceil(Math.min(MAX_STAY_MS, knownEndOf(stays) - stays[0].startedAt) / MINUTE_MS);
+}
+
+/**
+ * The plan grows when an edit names a later end than the room is kept for. An end that has passed needs no
+ * room, so it can always be put on the bill.
+ */
+export function extendPlan(plannedMinutes: number, before: Stays, after: Stays, now: Instant): number {
+  const kept = occupiedPeriod(periodOf({ startAt: after[0].startedAt, minutes: plannedMinutes }), now);
+  const staysLonger = knownEndOf(after) > Math.max(knownEndOf(before), kept.endAt);
+  return staysLonger ? minutesToKnownEnd(after) : plannedMinutes;
 }
 
 /** The clock of a bill that was left open stops at the longest stay, or pricing it would take ever longer. */

@@ -11,7 +11,7 @@ import type { Transaction } from '../db/database';
 import { queryOne } from '../db/statements';
 import { found, recordId } from '../http/records';
 import { lockAccount } from '../points/locked-account';
-import { type BillEdit, draftBill, editBill } from './editing';
+import { type BillEdit, editAndSeat, newBill, withEdit } from './editing';
 import {
   type BillRow,
   blankPart,
@@ -48,18 +48,18 @@ async function lockDueBooking(tx: Transaction, till: Till, bookingId: string): P
   return booking;
 }
 
-/** Hands the booking's room over to the bill. A party that is late keeps the booked end. */
+/** Edits the bill, and hands the booking's room over to it. A party that is late keeps the booked end. */
 async function seatBooked(
   tx: Transaction,
   { now }: Till,
-  bill: BillRow,
+  before: BillRow,
   booking: BookingRow,
-  wish: Pick<BillInput, 'roomId' | 'plannedMinutes'>,
+  edit: BillEdit,
 ): Promise<BillRow> {
+  const bill = withEdit(before, edit, now);
   const minutesLeft = Math.floor((periodOf(booking).endAt - bill.stays[0].startedAt) / MINUTE_MS);
-  const plannedMinutes =
-    wish.plannedMinutes ?? bill.plannedMinutes ?? Math.max(1, Math.min(booking.minutes, minutesLeft));
-  const seating = { plannedMinutes, roomId: wish.roomId ?? bill.roomId ?? undefined, preferred: booking };
+  const plannedMinutes = bill.plannedMinutes ?? Math.max(1, Math.min(booking.minutes, minutesLeft));
+  const seating = { plannedMinutes, roomId: edit.roomId ?? bill.roomId ?? undefined, preferred: booking };
   const seated = await seat(tx, { ...bill, bookingId: booking.id }, seating, now);
   setBookingStatus(tx, { id: booking.id, status: 'checkedIn', now });
   return seated;
@@ -73,8 +73,7 @@ export async function checkIn(
   input: Partial<BillInput>,
 ): Promise<BillRow> {
   const booking = await lockDueBooking(tx, till, bookingId);
-  const draft = draftBill(till, { guests: booking.partySize, ...input });
-  const bill = await seatBooked(tx, till, draft, booking, input);
+  const bill = await seatBooked(tx, till, newBill(till, booking.partySize), booking, input);
   insertBill(tx, bill);
   savePart(tx, { ...blankPart(bill.id, booking.memberId, till.now), listed: true });
   return bill;
@@ -86,17 +85,15 @@ export async function checkInOnto(
   till: Till,
   billId: string,
   { bookingId, ...edit }: BillEdit & { bookingId: string },
-): Promise<BillRow> {
-  const { bill: before, participants } = await lockOpenBill(tx, till, billId);
-  if (before.bookingId === recordId(bookingId)) return editBill(tx, till, billId, edit);
-  if (before.bookingId || before.correctionOfId) throw invalid('bookingId', 'this bill is for another visit');
+): Promise<void> {
+  const { bill, participants } = await lockOpenBill(tx, till, billId);
+  if (bill.bookingId === recordId(bookingId))
+    return updateBill(tx, await editAndSeat(tx, bill, edit, till.now));
+  if (bill.bookingId || bill.correctionOfId) throw invalid('bookingId', 'this bill is for another visit');
   const booking = await lockDueBooking(tx, till, bookingId);
-  const { roomId, plannedMinutes, ...rest } = edit;
-  const bill = await seatBooked(tx, till, await editBill(tx, till, billId, rest), booking, edit);
-  updateBill(tx, bill);
+  updateBill(tx, await seatBooked(tx, till, bill, booking, edit));
   const parts = participants.map(({ part }) => part);
   savePart(tx, { ...partOf(parts, bill.id, booking.memberId, till.now), listed: true });
-  return bill;
 }
 
 export async function checkInByCode(tx: Transaction, till: Till, code: string): Promise<BillRow> {

@@ -4,7 +4,7 @@ import { itemsYenOf } from '@karaoke/domain/bill-total';
 import type { BillInput, RouteRequest } from '@karaoke/domain/contract';
 import { BILL } from '@karaoke/domain/limits';
 import { invalid, Refusal } from '@karaoke/domain/refusal';
-import { editStays, endStays, likelyMinutes } from '@karaoke/domain/stays';
+import { editStays, endStays, extendPlan, likelyMinutes } from '@karaoke/domain/stays';
 import type { Instant } from '@karaoke/domain/time';
 import { releaseHold } from '../bookings/holds';
 import { undoCheckIn } from '../bookings/arrival';
@@ -28,58 +28,51 @@ import { totalOf } from './view';
 
 export type BillEdit = Omit<RouteRequest<'PATCH /counter/bills/:id'>['body'], 'bookingId'>;
 
-function withEdit(bill: BillRow, edit: Partial<BillInput>, now: Instant): BillRow {
+/** The bill with an edit's stays, items and planned length. Nothing is stored, and its room is as before. */
+export function withEdit(bill: BillRow, edit: BillEdit, now: Instant): BillRow {
+  if (edit.itemsBefore && !isDeepStrictEqual(edit.itemsBefore, bill.items))
+    throw new Refusal('edit_conflict');
   const items = edit.items ?? bill.items;
   if (itemsYenOf(items) > BILL.maxTotalYen)
     throw invalid('items', `can come to at most ${BILL.maxTotalYen} yen`);
-  return { ...bill, items, stays: editStays(bill.stays, edit, now) };
+  const stays = editStays(bill.stays, edit, now);
+  const plannedMinutes =
+    edit.plannedMinutes ?? (bill.plannedMinutes && extendPlan(bill.plannedMinutes, bill.stays, stays, now));
+  return { ...bill, items, stays, plannedMinutes };
 }
 
 /** Holds a room anew only when the plan changed, so that a party that has overstayed can still order. */
-async function seatIfMoved(
+export async function editAndSeat(
   tx: Transaction,
   before: BillRow,
-  edit: Partial<BillInput>,
+  edit: BillEdit,
   now: Instant,
 ): Promise<BillRow> {
   const bill = withEdit(before, edit, now);
+  const { plannedMinutes, stays } = bill;
   const roomId = edit.roomId ?? bill.roomId ?? undefined;
-  const plannedMinutes = edit.plannedMinutes ?? bill.plannedMinutes;
   const unchanged =
     roomId === before.roomId &&
     plannedMinutes === before.plannedMinutes &&
-    bill.stays[0].startedAt === before.stays[0].startedAt;
+    stays[0].startedAt === before.stays[0].startedAt;
   if (unchanged || (roomId === undefined && plannedMinutes === null)) return bill;
-  return seat(tx, bill, { roomId, plannedMinutes: plannedMinutes ?? likelyMinutes(bill.stays[0]) }, now);
+  return seat(tx, bill, { roomId, plannedMinutes: plannedMinutes ?? likelyMinutes(stays) }, now);
 }
 
-/** A bill that is not stored and holds no room yet. */
-export function draftBill({ branchId, now }: Till, input: BillInput): BillRow {
-  return withEdit(
-    blankBill(randomUUID(), branchId, [{ guests: input.guests, startedAt: now, endedAt: null }]),
-    input,
-    now,
-  );
+/** A bill that is not stored yet, for guests who come in now. */
+export function newBill({ branchId, now }: Till, guests: number): BillRow {
+  return blankBill(randomUUID(), branchId, [{ guests, startedAt: now, endedAt: null }]);
 }
 
 export async function openBill(tx: Transaction, till: Till, input: BillInput): Promise<BillRow> {
-  const { roomId, plannedMinutes } = input;
-  const bill = await seatIfMoved(tx, draftBill(till, input), { roomId, plannedMinutes }, till.now);
+  const bill = await editAndSeat(tx, newBill(till, input.guests), input, till.now);
   insertBill(tx, bill);
   return bill;
 }
 
-export async function editBill(
-  tx: Transaction,
-  till: Till,
-  id: string,
-  { itemsBefore, ...edit }: BillEdit,
-): Promise<BillRow> {
+export async function editBill(tx: Transaction, till: Till, id: string, edit: BillEdit): Promise<void> {
   const { bill } = await lockOpenBill(tx, till, id);
-  if (itemsBefore && !isDeepStrictEqual(itemsBefore, bill.items)) throw new Refusal('edit_conflict');
-  const edited = await seatIfMoved(tx, bill, edit, till.now);
-  updateBill(tx, edited);
-  return edited;
+  updateBill(tx, await editAndSeat(tx, bill, edit, till.now));
 }
 
 export async function checkOut(tx: Transaction, till: Till, id: string): Promise<void> {

@@ -19,7 +19,8 @@ export interface Seating {
 export async function seat(tx: Transaction, bill: BillRow, seating: Seating, now: Instant): Promise<BillRow> {
   const { plannedMinutes, roomId, preferred } = seating;
   const planned = periodOf({ startAt: bill.stays[0].startedAt, minutes: plannedMinutes });
-  const needed = occupiedPeriod(planned, now);
+  // A party that stays where it is takes nothing new by overstaying, so only its plan has to fit.
+  const needed = roomId === bill.roomId ? planned : occupiedPeriod(planned, now);
   const { branch, holds } = withoutHolders(
     await lockRooms(tx, bill.branchId, needed, now),
     bill.id,

@@ -1,4 +1,4 @@
-import { isAwaited, isDue, noShowAt, periodOf, statusAt } from '@karaoke/domain/booking';
+import { isDue, isWithinLimit, meantOnArrival, noShowAt, periodOf } from '@karaoke/domain/booking';
 import type { OpeningHours } from '@karaoke/domain/contract';
 import { BOOKING } from '@karaoke/domain/limits';
 import { holdInTheWay } from '@karaoke/domain/rooms';
@@ -10,7 +10,7 @@ import { query } from '../db/statements';
 import { found } from '../http/records';
 import { lockAccount } from '../points/locked-account';
 import { type BookingRow, holdForBooking, lockRooms, releaseHold, withoutHolders } from './holds';
-import { findBooking, markCancelled, saveBooking } from './records';
+import { awaitedBookings, findBooking, markCancelled, saveBooking } from './records';
 import { bookings } from './tables';
 
 export interface Arrival {
@@ -34,7 +34,7 @@ const selectMatching = query(
       .orderBy(bookings.startAt),
 );
 
-/** The booking that a guest at the counter most likely means: one that can be checked in, or else the nearest. */
+/** The booking that a guest at the counter most likely means, whether or not it can be checked in. */
 export async function findArriving(
   db: Queryable,
   branch: { id: string; hours: readonly OpeningHours[] },
@@ -51,10 +51,10 @@ export async function findArriving(
   const candidates = rows.filter(
     (row) => row.bookingNo === arrival.bookingNo || isDue(branch.hours, row.startAt, now),
   );
-  return candidates.find((row) => isAwaited(statusAt(row, now))) ?? candidates.at(-1);
+  return meantOnArrival(candidates, now);
 }
 
-/** When a checked-in party's bill is discarded, the booking waits again if it still can. */
+/** When a checked-in party's bill is discarded, the booking waits again if it still can, and is otherwise cancelled. */
 export async function undoCheckIn(
   tx: Transaction,
   bookingId: string,
@@ -63,14 +63,16 @@ export async function undoCheckIn(
 ): Promise<void> {
   const booking = found(await findBooking(tx, { id: bookingId }));
   const period = periodOf(booking);
-  const [account, rooms] = await Promise.all([
+  const [account, others, rooms] = await Promise.all([
     lockAccount(tx, booking.memberId, now),
+    awaitedBookings(tx, booking.memberId, now),
     lockRooms(tx, booking.branchId, period, now),
   ]);
   const roomIsFree =
     rooms.branch.rooms.some(({ name }) => name === booking.roomId) &&
     !holdInTheWay(withoutHolders(rooms, billId).holds, booking.roomId, period, now);
-  if (!account || !roomIsFree || now >= noShowAt(booking.startAt)) return markCancelled(tx, booking.id, now);
+  const canWait = now < noShowAt(booking.startAt) && isWithinLimit([...others, booking], now);
+  if (!account || !roomIsFree || !canWait) return markCancelled(tx, booking.id, now);
   releaseHold(tx, { holderId: billId });
   saveBooking(tx, { ...booking, status: 'confirmed', updatedAt: now });
   holdForBooking(tx, booking);

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { checkChangeable, type FreeSlot, type Party, placeBooking } from '@karaoke/domain/booking';
+import {
+  checkChangeable,
+  type FreeSlot,
+  isWithinLimit,
+  type Party,
+  placeBooking,
+} from '@karaoke/domain/booking';
 import type { Slot } from '@karaoke/domain/contract';
-import { BOOKING, CODE_DIGITS } from '@karaoke/domain/limits';
+import { CODE_DIGITS } from '@karaoke/domain/limits';
 import { Refusal } from '@karaoke/domain/refusal';
 import { DAY_MS, type Instant, toIso } from '@karaoke/domain/time';
 import type { Transaction } from '../db/database';
@@ -54,8 +60,7 @@ export async function book(tx: Transaction, memberId: string, wish: Wish, now: I
     lockRoomsAround(tx, wish, now),
   ]);
   refuseRepeat(awaited, wish);
-  if (awaited.filter(({ startAt }) => startAt >= now).length >= BOOKING.maxUpcoming)
-    throw new Refusal('too_many_bookings');
+  if (!isWithinLimit([...awaited, wish], now)) throw new Refusal('too_many_bookings');
   const bookingNo = randomDigits(CODE_DIGITS.booking);
   return place(tx, rooms, {
     ...wish,

@@ -120,7 +120,7 @@ export const counterRoutes = {
     access: 'counter',
     body: ScanInput,
     response: Bill,
-    refusals: ['unknown_code', 'token_expired', ...CHECK_IN],
+    refusals: ['unknown_code', 'token_expired', 'coupon_not_valid', ...CHECK_IN],
   },
   'GET /counter/bills': {
     summary: 'Find paid and voided bills, newest first',
@@ -164,7 +164,7 @@ export const counterRoutes = {
     summary: 'Scan a card token, member number or coupon code',
     body: ScanInput,
     response: ScannedBill,
-    refusals: [...NOT_OPEN, 'unknown_code', 'token_expired', 'coupon_not_valid'],
+    refusals: [...NOT_OPEN, 'unknown_code', 'token_expired', 'coupon_not_valid', 'too_many_members'],
   },
   'DELETE /counter/bills/:id/members/:memberNo': {
     ...billCall,
