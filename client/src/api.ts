@@ -34,24 +34,25 @@ export interface ApiOptions {
   onFailure?: (error: ApiError, token: string | null) => void;
 }
 
-type CallOptions<Name extends RouteName> = RouteInput<Name> & {
+interface CallSettings {
   idempotencyKey?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
-};
+  /** Sent in place of the current session's. */
+  token?: string;
+}
+
+type CallOptions<Name extends RouteName> = RouteInput<Name> & CallSettings;
 
 export type Api = <Name extends RouteName>(
   route: Name,
   ...options: object extends RouteInput<Name> ? [CallOptions<Name>?] : [CallOptions<Name>]
 ) => Promise<RouteResponse<Name>>;
 
-interface AnyCallOptions {
+interface AnyCallOptions extends CallSettings {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
-  idempotencyKey?: string;
-  signal?: AbortSignal;
-  timeoutMs?: number;
 }
 
 /** A client typed from the contract: `api('POST /claims', { body: { code }, idempotencyKey })`. */
@@ -65,7 +66,7 @@ export function createApi({ origin, getToken, onAnswer, onFailure }: ApiOptions)
 
   async function call(route: RouteName, options: AnyCallOptions = {}): Promise<unknown> {
     const [method = '', path = ''] = route.split(' ');
-    const token = getToken();
+    const token = options.token ?? getToken();
     const fail = (error: ApiError): never => {
       onFailure?.(error, token);
       throw error;

@@ -65,6 +65,22 @@ test('signing out ends the session and empties the browser', async ({ chain, ope
   await expect.poll(() => guest.api('GET /me').catch((error) => error.code)).toBe('unauthorized');
 });
 
+test('signing out offline ends the session once the connection is back', async ({ chain, openApp }) => {
+  const guest = await chain.signUp();
+  const phone = new Phone(await openApp(guest, { path: '/account' }));
+  const saved = () => phone.page.evaluate<string>('JSON.stringify(localStorage)');
+  await phone.button('Sign out').click();
+  await phone.page.context().setOffline(true);
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.field('Email address')).toBeVisible();
+  await expect.poll(saved).not.toContain(guest.email);
+  expect((await guest.api('GET /me')).email).toBe(guest.email);
+
+  await phone.page.context().setOffline(false);
+  await expect.poll(() => guest.api('GET /me').catch((error) => error.code)).toBe('unauthorized');
+  await expect.poll(saved).not.toContain(guest.token);
+});
+
 test('deletion says how many points are lost, and the address can start again as a stranger', async ({
   chain,
   openApp,

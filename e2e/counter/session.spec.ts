@@ -20,6 +20,27 @@ test('staff sign in, choose a language that lasts, and sign out for good', async
   await expect(chain.api(token)('GET /staff/me')).rejects.toMatchObject({ code: 'unauthorized' });
 });
 
+test('signing out offline locks the till, and ends the session once the connection is back', async ({
+  chain,
+  till,
+}) => {
+  await till.page.context().setOffline(true);
+  const signingOut = till.page.waitForEvent('requestfailed', (request) => request.url().endsWith('sign-out'));
+  await till.press('Sign out');
+  const token = (await signingOut).headers().authorization!.replace('Bearer ', '');
+  await expect(till.page.getByLabel('Password')).toBeVisible();
+  expect(await till.page.evaluate('JSON.stringify(localStorage)')).not.toContain(token);
+
+  await till.page.context().setOffline(false);
+  await expect
+    .poll(() =>
+      chain
+        .api(token)('GET /staff/me')
+        .catch((error) => error.code),
+    )
+    .toBe('unauthorized');
+});
+
 test('an operator lands in the back office, and counter staff cannot get there', async ({ openConsole }) => {
   await expect(await openConsole('operator')).toHaveURL(/\/console\/office/);
   const page = await openConsole('counter', { path: '/console/office' });

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { startSession } from '@/store/session';
 import { device, netInfo, reportNetwork, setAppState } from '@/testing/device';
-import { launch, pass, press, relaunch } from '@/testing/launch';
+import { launch, pass, press, relaunch, SESSION } from '@/testing/launch';
 import { aMember } from '@/testing/records';
 import { server } from '@/testing/server';
 import { signOut } from '@/utils/sign-out';
@@ -28,14 +29,14 @@ describe('the session', () => {
     await AsyncStorage.clear();
     await relaunch();
     expect(await screen.findByLabelText('Email address')).toBeVisible();
-    expect(device.secret).toBeNull();
+    expect(device.keychain).toEqual({});
   });
 
   test('a locked phone keeps its token, and reads it in the foreground', async () => {
     device.secretError = new Error('User interaction is not allowed');
     AppState.currentState = 'background';
     await launch();
-    expect(device.secret).not.toBeNull();
+    expect(device.keychain.session).toBeDefined();
     expect(screen.queryByLabelText('Email address')).toBeNull();
 
     device.secretError = null;
@@ -49,7 +50,7 @@ describe('the session', () => {
     await pass(2000);
     expect(await screen.findByLabelText('Email address')).toBeVisible();
     expect(screen.getByText('Please sign in again.')).toBeVisible();
-    expect(device.secret).toBeNull();
+    expect(device.keychain).toEqual({});
   });
 
   test('signing out revokes the token, and an answer that comes later is not kept', async () => {
@@ -59,6 +60,47 @@ describe('the session', () => {
     await pass(4000);
     expect(server.callsTo('POST /auth/sign-out')[0]?.headers.Authorization).toBe('Bearer session-token');
     expect(await savedText()).not.toMatch(/hana|card-token/i);
+    expect(device.keychain).toEqual({});
+  });
+});
+
+describe('signing out without a connection', () => {
+  async function signOutOffline() {
+    await launch();
+    server.line = 'down';
+    await act(signOut);
+    await pass();
+    server.calls = [];
+  }
+  const revocations = () => server.callsTo('POST /auth/sign-out').map(({ headers }) => headers.Authorization);
+
+  test('leaves nothing of the member, also after a restart, and revokes the token once it can', async () => {
+    await signOutOffline();
+    await relaunch('/card');
+    expect(screen.getByLabelText('Email address')).toBeVisible();
+    expect((await savedText()) + JSON.stringify(device.keychain)).not.toMatch(/hana|card-token/i);
+    expect(await savedText()).not.toContain('session-token');
+
+    server.calls = [];
+    server.line = 'up';
+    await pass(3000);
+    expect(server.calls.filter(({ headers }) => headers.Authorization)).toHaveLength(1);
+    expect(revocations()).toEqual(['Bearer session-token']);
+    expect(device.keychain).toEqual({});
+  });
+
+  test('outlasts a failing server, and leaves the next member signed in', async () => {
+    await signOutOffline();
+    server.refuse('POST /auth/sign-out', 'unavailable');
+    server.line = 'up';
+    await pass(3000);
+    await act(() => startSession({ ...SESSION, token: 'next-token' }));
+
+    server.refuse('POST /auth/sign-out', 'unauthorized');
+    await pass(60_000);
+    expect(revocations()).toEqual(['Bearer session-token', 'Bearer session-token']);
+    expect(Object.keys(device.keychain)).toEqual(['session']);
+    expect(screen.getByText('Hello,')).toBeVisible();
   });
 });
 

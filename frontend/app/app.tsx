@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@karaoke/domain/time';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -10,7 +11,9 @@ import { refreshCached } from '@/store/cache';
 import { useConnection } from '@/store/connection';
 import { useIsSignedIn, useSession } from '@/store/session';
 import { colors, paperTheme } from '@/styles/theme';
+import { finishSignOuts } from '@/utils/sign-out';
 import { hideSplash } from '@/utils/splash';
+import { usePolling } from '@/utils/use-polling';
 import { watchConnection } from '@/utils/watch-connection';
 import { keepWebAppCurrent } from '@/utils/web-app';
 import { deferredScreens } from './navigation/deferred-screen';
@@ -31,6 +34,7 @@ function BackgroundWork(): ReactElement | null {
   const isSignedIn = useIsSignedIn();
   const isReachable = useConnection(({ isOffline, isForeground }) => isForeground && !isOffline);
   useEffect(() => watchConnection(), []);
+  usePolling(finishSignOuts, MINUTE_MS, isReachable);
   useEffect(() => {
     // Keeps the saved code recent, so that the card works in a basement even if it was never opened.
     if (isSignedIn && isReachable) void refreshCached('POST /me/card-token');

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
 
 /** The phone under the app: what the native modules read and change. */
 
@@ -9,7 +9,9 @@ const FRESH = {
   /** Android only: the app's window overrides the system's brightness. */
   windowBrightness: null as number | null,
   isKeptAwake: false,
-  secret: null as string | null,
+  /** What the screen reader was asked to say. */
+  spoken: [] as string[],
+  keychain: {} as Record<string, string>,
   secretError: null as Error | null,
   camera: { status: 'granted', canAskAgain: true, answer: 'granted' },
 };
@@ -30,6 +32,7 @@ export async function resetDevice() {
   AppState.addEventListener = (type, listener) => ({
     remove: subscribe(type === 'change' ? appStateListeners : new Set(), listener),
   });
+  AccessibilityInfo.announceForAccessibilityWithOptions = (text) => void device.spoken.push(text);
   await AsyncStorage.clear();
 }
 
@@ -48,12 +51,12 @@ export const netInfo = {
 };
 
 export const secureStore = {
-  async getItemAsync() {
+  async getItemAsync(key: string) {
     if (device.secretError) throw device.secretError;
-    return device.secret;
+    return device.keychain[key] ?? null;
   },
-  setItemAsync: async (_: string, value: string) => void (device.secret = value),
-  deleteItemAsync: async () => void (device.secret = null),
+  setItemAsync: async (key: string, value: string) => void (device.keychain[key] = value),
+  deleteItemAsync: async (key: string) => void Reflect.deleteProperty(device.keychain, key),
 };
 
 export const brightness = {

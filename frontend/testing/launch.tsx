@@ -34,12 +34,12 @@ export async function type(label: string, text: string) {
 /** Empties what the app holds in memory, as the end of its process would. The disk and the keychain stay. */
 async function forgetMemory() {
   const disk = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  const { secret } = device;
+  const keychain = { ...device.keychain };
   await endSession();
   hideToast();
   useSession.setState(useSession.getInitialState());
   useConnection.setState(useConnection.getInitialState());
-  device.secret = secret;
+  device.keychain = keychain;
   await AsyncStorage.multiSet(disk as [string, string][]);
 }
 

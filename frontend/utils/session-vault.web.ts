@@ -1,10 +1,16 @@
-import { SESSION_KEY } from '@/store/storage-keys';
+import { SESSION_KEY, UNREVOKED_KEY } from '@/store/storage-keys';
+import type { Vault } from './session-vault';
 
-export const sessionVault = {
-  read: async (): Promise<string | null> => localStorage.getItem(SESSION_KEY),
-  write: async (value: string): Promise<void> => localStorage.setItem(SESSION_KEY, value),
-  erase: async (): Promise<void> => localStorage.removeItem(SESSION_KEY),
-};
+function vault(key: string): Vault {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (value) => localStorage.setItem(key, value),
+    erase: async () => localStorage.removeItem(key),
+  };
+}
+
+export const sessionVault = vault(SESSION_KEY);
+export const unrevokedVault = vault(UNREVOKED_KEY);
 
 // Tabs share one session. When another tab signs in or out, this one must not go on as the old member.
 addEventListener('storage', (event) => {

@@ -56,7 +56,7 @@ describe('the code', () => {
     await type('Sign-in code', '10分以内に入力してください。コード：１２３４５６');
     expect(server.callsTo('POST /auth/verify').map((call) => call.body.code)).toEqual(['123456']);
     expect(await screen.findByText('Hello,')).toBeVisible();
-    expect(device.secret).toContain('new-token');
+    expect(device.keychain.session).toContain('new-token');
     expect(server.callsTo('GET /me/notices')[0]?.headers.Authorization).toBe('Bearer new-token');
   });
 
