@@ -20,6 +20,17 @@ test('acceptance check 8, expired coupon: it is in the expired tab, without a us
   await expect(phone.button('Use this coupon')).toBeHidden();
 });
 
+for (const locale of ['ja', 'en']) {
+  test(`the three tabs share a row on the narrowest phone, in ${locale}`, async ({ chain, openApp }) => {
+    const viewport = { width: 320, height: 568 };
+    const page = await openApp(await chain.signUp(), { path: '/coupons', locale, viewport });
+    const tabs = page.getByRole('tab', { name: /\d$/ });
+    await expect(tabs).toHaveCount(3);
+    const tops = await tabs.evaluateAll((all) => all.map((tab) => tab.getBoundingClientRect().top));
+    expect(new Set(tops).size).toBe(1);
+  });
+}
+
 test("a coupon's code scans at the counter, and paying moves it to Used", async ({ chain, openApp }) => {
   const phone = new Phone(
     await openApp(await chain.signUp(), {

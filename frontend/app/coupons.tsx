@@ -23,6 +23,7 @@ export function CouponsScreen(): ReactElement {
   const header = (
     <>
       <PillTabs
+        fill
         label={t('coupons.title')}
         options={TABS.map((value) => ({
           value,

@@ -13,6 +13,8 @@ interface PillProps {
   role?: 'checkbox' | 'radio' | 'tab' | 'button';
   icon?: IconName;
   disabled?: boolean;
+  /** Takes a share of the row's spare width as its padding, so that more fit a narrow phone. */
+  fill?: boolean;
 }
 
 export function Pill({
@@ -22,6 +24,7 @@ export function Pill({
   role = 'checkbox',
   icon,
   disabled,
+  fill,
 }: PillProps): ReactElement {
   const color = selected ? colors.onBrand : colors.textSecondary;
   return (
@@ -31,7 +34,7 @@ export function Pill({
       aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.pill, selected && styles.selected, disabled && styles.disabled]}
+      style={[styles.pill, fill && styles.fill, selected && styles.selected, disabled && styles.disabled]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
@@ -41,7 +44,7 @@ export function Pill({
   );
 }
 
-interface PillTabsProps<Value> {
+interface PillTabsProps<Value> extends Pick<PillProps, 'fill'> {
   /** Names the group for a screen reader. */
   label: string;
   options: readonly { value: Value; label: string; count?: number }[];
@@ -57,6 +60,7 @@ export function PillTabs<Value extends string | number>({
   value,
   onChange,
   role = 'tab',
+  fill,
 }: PillTabsProps<Value>): ReactElement {
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
@@ -64,6 +68,7 @@ export function PillTabs<Value extends string | number>({
         <Pill
           key={option.value}
           role={role}
+          fill={fill}
           label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -111,6 +116,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
+  fill: { flexGrow: 1, paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1 },

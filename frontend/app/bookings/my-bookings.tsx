@@ -34,6 +34,7 @@ export function MyBookingsScreen({ navigation }: ScreenProps<'MyBookings'>): Rea
   const header = (
     <>
       <PillTabs
+        fill
         label={t('bookings.mine')}
         options={TABS.map((value) => ({
           value,
