@@ -1,16 +1,15 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { brighten } from './brightness';
+import { oneAtATime } from './one-at-a-time';
 
 const WAKE_TAG = 'scannable-screen';
 
-let changes: Promise<unknown> = Promise.resolve();
-
 /** One change at a time: a quick leave and return must not take full brightness for the member's own level. */
-function inTurn<Result>(change: () => Promise<Result> | undefined): Promise<Result | undefined> {
-  const done = changes.then(change).catch(() => undefined);
-  changes = done;
-  return done;
+const queue = oneAtATime();
+
+function inTurn<Result>(change: () => Promise<Result>): Promise<Result | undefined> {
+  return queue(change).catch(() => undefined);
 }
 
 /** Full brightness and no sleep while a code is held up to a reader. */
