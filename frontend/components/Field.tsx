@@ -1,7 +1,7 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { useState } from 'react';
 import { colors, radii, spacing, typography } from '@/styles/theme';
+import { Announced } from './Announced';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -63,13 +63,15 @@ export function Field({
         />
         {trailing}
       </View>
-      {error || hint ? (
-        <Text
-          variant="caption"
-          role={error ? 'alert' : undefined}
-          color={error ? colors.error : colors.textSecondary}
-        >
-          {error || hint}
+      {error ? (
+        <Announced role="alert" words={[error]}>
+          <Text variant="caption" color={colors.error}>
+            {error}
+          </Text>
+        </Announced>
+      ) : hint ? (
+        <Text variant="caption" muted>
+          {hint}
         </Text>
       ) : null}
     </View>

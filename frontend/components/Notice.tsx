@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radii, spacing, type Tone, tones } from '@/styles/theme';
+import { Announced } from './Announced';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +20,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Whoever raised it has already announced it. */
+  isSpoken?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,13 +32,14 @@ export function Notice({
   tone = 'info',
   icon = ICONS[tone],
   action,
+  isSpoken,
   style,
 }: NoticeProps): ReactElement {
   const { ink, ground } = tones[tone];
   return (
-    <View
+    <Announced
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      words={isSpoken ? [] : [title, message]}
       style={[styles.notice, { backgroundColor: ground }, style]}
     >
       <Icon name={icon} color={ink} />
@@ -54,7 +58,7 @@ export function Notice({
           </Touchable>
         )}
       </View>
-    </View>
+    </Announced>
   );
 }
 

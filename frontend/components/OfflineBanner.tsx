@@ -1,21 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsOffline } from '@/store/connection';
 import { colors, spacing } from '@/styles/theme';
+import { Announced } from './Announced';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   if (!useIsOffline()) return null;
+  const message = t('common.offline');
   return (
-    <View role="alert" aria-live="polite" style={styles.banner}>
+    <Announced role="alert" words={[message]} style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color={colors.onDark} />
       <Text variant="caption" color={colors.onDark} style={styles.words}>
-        {t('common.offline')}
+        {message}
       </Text>
-    </View>
+    </Announced>
   );
 }
 

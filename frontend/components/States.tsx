@@ -6,6 +6,7 @@ import { colors, spacing, type Tone } from '@/styles/theme';
 import { failureText } from '@/utils/failure-text';
 import { useAction } from '@/utils/use-action';
 import type { Query } from '@/utils/use-query';
+import { Announced } from './Announced';
 import { Button, type ButtonProps } from './Button';
 import { IconBadge, type IconName } from './Icon';
 import { Notice } from './Notice';
@@ -21,7 +22,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.state}>
+    <Announced words={tone === 'error' ? [title, message] : []} style={styles.state}>
       <IconBadge name={icon} tone={tone} size={64} round />
       <Text variant="section" centered>
         {title}
@@ -32,7 +33,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         </Text>
       ) : null}
       {action && <Button kind="secondary" compact {...action} />}
-    </View>
+    </Announced>
   );
 }
 

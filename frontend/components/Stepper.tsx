@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/styles/theme';
+import { Announced } from './Announced';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -39,9 +40,11 @@ export function Stepper({
           onPress={() => onChange(Math.max(min, value - step))}
           style={styles.button}
         />
-        <Text variant="section" centered aria-live="polite" style={styles.value}>
-          {format(value)}
-        </Text>
+        <Announced changesOnly words={[format(value)]} style={styles.value}>
+          <Text variant="section" centered>
+            {format(value)}
+          </Text>
+        </Announced>
         <IconButton
           icon="add"
           label={t('common.increase', { label })}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToast } from '@/store/toast';
 import { MAX_CONTENT_WIDTH, shadows, spacing } from '@/styles/theme';
@@ -13,14 +13,13 @@ export function Toast(): ReactElement | null {
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   if (!toast) return null;
   return (
     <View style={[styles.layer, { top: insets.top + spacing.sm }]}>
-      <Notice tone={toast.tone} message={toast.message} style={styles.toast} />
+      <Notice isSpoken tone={toast.tone} message={toast.message} style={styles.toast} />
     </View>
   );
 }

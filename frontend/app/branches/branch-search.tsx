@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Announced } from '@/components/Announced';
 import { BranchCard } from '@/components/branches/BranchCard';
 import { BranchFilters } from '@/components/branches/BranchFilters';
 import { CardList } from '@/components/CardList';
@@ -57,6 +58,7 @@ export function BranchSearchScreen(): ReactElement {
     />
   );
 
+  const count = t('branches.count', { count: matches.length });
   const header = (
     <QueryView query={branches}>
       {({ items }) => (
@@ -69,9 +71,9 @@ export function BranchSearchScreen(): ReactElement {
             matchCount={matches.length}
           />
           <Wrap style={styles.results}>
-            <Text variant="section" aria-live="polite">
-              {t('branches.count', { count: matches.length })}
-            </Text>
+            <Announced changesOnly words={[count]}>
+              <Text variant="section">{count}</Text>
+            </Announced>
             <PillTabs
               label={t('branches.view')}
               options={VIEWS.map((value) => ({ value, label: t(`branches.${value}`) }))}

@@ -1,6 +1,6 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/styles/theme';
 import type { CardPayment } from '@/utils/use-live-card';
 import { pointsText } from '@/utils/wording';
@@ -20,13 +20,11 @@ export function PaymentNotice({ payment, balance, onDismiss }: PaymentNoticeProp
     points: pointsText(payment.points),
     balance: pointsText(balance),
   };
-  const title = t(payment.points > 0 ? 'card.spent' : 'card.paid', values);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <View>
       <Notice
         tone="success"
-        title={title}
+        title={t(payment.points > 0 ? 'card.spent' : 'card.paid', values)}
         message={t(payment.points > 0 ? 'card.spentNext' : 'card.paidNext', values)}
         style={styles.notice}
       />

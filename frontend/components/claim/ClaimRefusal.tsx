@@ -1,9 +1,10 @@
 import { ApiError } from '@karaoke/client/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '@/styles/theme';
 import { pointsText } from '@/utils/wording';
+import { Announced } from '../Announced';
 import { IconBadge } from '../Icon';
 import { Text } from '../Text';
 
@@ -23,16 +24,18 @@ export function isFinalRefusal(error: unknown): error is FinalRefusal {
 
 export function ClaimRefusal({ refusal: { code, problem } }: { refusal: FinalRefusal }): ReactElement {
   const { t } = useTranslation();
+  const title = t(`claim.refusals.${code}.title`);
+  const message = t(`claim.refusals.${code}.message`, { points: pointsText(problem.points ?? 0) });
   return (
-    <View role="alert" aria-live="polite" style={styles.refusal}>
+    <Announced role="alert" words={[title, message]} style={styles.refusal}>
       <IconBadge {...LOOKS[code]} size={80} round />
       <Text variant="title" heading={2} centered>
-        {t(`claim.refusals.${code}.title`)}
+        {title}
       </Text>
       <Text muted centered>
-        {t(`claim.refusals.${code}.message`, { points: pointsText(problem.points ?? 0) })}
+        {message}
       </Text>
-    </View>
+    </Announced>
   );
 }
 

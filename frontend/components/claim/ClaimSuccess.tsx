@@ -2,11 +2,12 @@ import { formatYen } from '@karaoke/client/format';
 import type { ClaimResult } from '@karaoke/domain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { colors, spacing } from '@/styles/theme';
 import { useLayoutWidth } from '@/styles/use-layout-width';
 import { multiplierText, pointsText, signedPointsText } from '@/utils/wording';
+import { Announced } from '../Announced';
 import { Card } from '../Card';
 import { IconBadge } from '../Icon';
 import { RankProgress } from '../rank/RankProgress';
@@ -19,9 +20,10 @@ export function ClaimSuccess({ result }: { result: ClaimResult }): ReactElement 
   const { isCramped } = useLayoutWidth();
   const { claimedCount, places } = result;
   const multiplier = multiplierText(result.earnMultiplier);
+  const earned = signedPointsText(result.points);
   return (
     <>
-      <View role="status" aria-live="polite" style={styles.earned}>
+      <Announced role="status" words={[t('claim.earned'), earned]} style={styles.earned}>
         {!result.rankUp && <IconBadge name="checkmark" tone="success" size={72} round />}
         <Text variant="section" heading={2} centered>
           {t('claim.earned')}
@@ -33,9 +35,9 @@ export function ClaimSuccess({ result }: { result: ClaimResult }): ReactElement 
           centered
           testID="points-earned"
         >
-          {signedPointsText(result.points)}
+          {earned}
         </Text>
-      </View>
+      </Announced>
       {result.rankUp && <RankUp {...result.rankUp} />}
       <Card>
         <FigureRow

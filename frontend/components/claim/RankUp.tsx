@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '@/styles/theme';
 import { useReducedMotion } from '@/utils/use-reduced-motion';
+import { Announced } from '../Announced';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { deferredMotion } from '../motion/deferred-motion';
@@ -18,12 +19,15 @@ export function RankUp({ rankId, perks }: NonNullable<ClaimResult['rankUp']>): R
   const isStill = useReducedMotion();
   const { module: motion } = deferredMotion.useModule(!isStill);
   const emblem = <RankEmblem rankId={rankId} size={88} />;
+  const title = t('claim.rankUp', { rank: t(`common.ranks.${rankId}`) });
   return (
     <Card style={styles.card}>
       {motion && !isStill ? <motion.Celebration>{emblem}</motion.Celebration> : emblem}
-      <Text variant="title" heading={2} centered>
-        {t('claim.rankUp', { rank: t(`common.ranks.${rankId}`) })}
-      </Text>
+      <Announced words={[title]}>
+        <Text variant="title" heading={2} centered>
+          {title}
+        </Text>
+      </Announced>
       <Benefits lines={[t('claim.higherRate')]} perks={perks} />
       {perks.length > 0 && (
         <Button
