@@ -56,6 +56,7 @@ function withIds(text: string, quote = '') {
 const TABLES = [
   'point_entries',
   'point_accounts',
+  'point_totals',
   'bills',
   'bill_members',
   'claim_codes',
@@ -114,6 +115,10 @@ test.each([
   ['Member :member: has no open account', account('closed = true')],
   ['Member :leaver: deleted, but the account is open', account('closed = false', ':leaver')],
   ['Member :leaver: entry 1 belongs to no account', 'delete from point_accounts where closed'],
+  [
+    'Points outstanding, owed: off by 100 points and -1 members',
+    `delete from point_totals where month = 'owed'`,
+  ],
 
   [
     'Bill :spent: member :member spent 150 by the bill but 200 by the ledger',

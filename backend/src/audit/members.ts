@@ -17,4 +17,17 @@ const entriesNameTheirBill = sql`
   from point_entries
   where kind in ('earn', 'spend', 'void') and bill_id is null`;
 
-export const MEMBER_CHECKS = [everyMemberHasAnOpenAccount, everyEntryHasAnAccount, entriesNameTheirBill];
+const totalsMatchTheAccounts = sql`
+  select format('Points outstanding, %s: off by %s points and %s members', month, sum(points), sum(members))
+  from (
+    select month, points, members from point_totals
+    union all select month, -points, -members from recounted_point_totals
+  ) difference
+  group by month having sum(points) <> 0 or sum(members) <> 0`;
+
+export const MEMBER_CHECKS = [
+  everyMemberHasAnOpenAccount,
+  everyEntryHasAnAccount,
+  entriesNameTheirBill,
+  totalsMatchTheAccounts,
+];

@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { branches } from '../catalog/tables';
 import { members } from '../members/tables';
 
@@ -12,5 +12,5 @@ export const favourites = pgTable(
       .notNull()
       .references(() => branches.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.branchId] })],
+  (table) => [primaryKey({ columns: [table.memberId, table.branchId] }), index().on(table.branchId)],
 );

@@ -20,6 +20,6 @@ export const cardTokens = pgTable(
   (table) => [
     primaryKey({ columns: [table.memberId, table.serial] }),
     index().on(table.billId).where(isNotNull(table.billId)),
-    index().using('brin', table.issuedAt),
+    index().on(table.issuedAt),
   ],
 );

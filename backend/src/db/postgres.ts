@@ -17,6 +17,7 @@ import { withQueuedWrites } from './queued-writes';
 
 const POOL_SIZE = 16;
 const WAIT_MS = 8000;
+const MIGRATION_WAIT_MS = 3000;
 /** Frees the locks of an API process that hangs or loses its network in mid-transaction. */
 const IDLE_IN_TRANSACTION_MS = 30_000;
 
@@ -80,7 +81,9 @@ async function migrateAlone(connectionString: string): Promise<void> {
   try {
     // Held until the connection ends, so processes that start together migrate one after another.
     await client.query("select pg_advisory_lock(hashtext('karaoke migrations'))");
-    await migrate(drizzle({ client }), MIGRATIONS);
+    // While a migration waits for a table, say behind a dump, every running server waits behind it.
+    await client.query(`set lock_timeout = ${MIGRATION_WAIT_MS}`);
+    await rerunOnCollision(() => migrate(drizzle({ client }), MIGRATIONS));
   } finally {
     await client.end();
   }

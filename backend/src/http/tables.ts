@@ -11,5 +11,5 @@ export const idempotencyRecords = pgTable(
     outcome: json<unknown>().notNull(),
     at: instant().notNull(),
   },
-  (table) => [index().using('brin', table.at)],
+  (table) => [index().on(table.at)],
 );

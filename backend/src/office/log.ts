@@ -1,9 +1,9 @@
 import type { Change, LogLine, RouteRequest } from '@karaoke/domain/contract';
 import { toIso } from '@karaoke/domain/time';
-import { and, desc, eq, inArray, like, lt } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import type { Context } from '../http/call';
 import { members } from '../members/tables';
-import { staff, staffLog } from '../staff/tables';
+import { staff, staffLog, subjectIn } from '../staff/tables';
 
 type LogRow = typeof staffLog.$inferSelect;
 
@@ -42,7 +42,7 @@ export async function listLog(
     .where(
       and(
         cursor === undefined ? undefined : lt(staffLog.id, cursor),
-        subject ? like(staffLog.action, `${subject}.%`) : undefined,
+        subject ? eq(subjectIn(staffLog.action), subject) : undefined,
         subjectId ? eq(staffLog.subjectId, subjectId) : undefined,
         login ? eq(staffLog.login, login) : undefined,
       ),

@@ -1,6 +1,7 @@
 import type { Handlers } from '../http/call';
 import { whole } from '../http/records';
 import { listEntries } from '../points/history';
+import { pointsOutstanding } from '../points/outstanding';
 import { branchSummary, deleteBranch, editableBranch } from './branches';
 import { HOLIDAYS, RANKS, SETTINGS } from './chain';
 import { deleteCoupon, editableCoupon } from './coupons';
@@ -10,7 +11,6 @@ import { create, save, show, versioned } from './editing';
 import { listLog } from './log';
 import { addLogin, editLogin, listLogins } from './logins';
 import { adjustPoints, changeEmail, readMember, searchMembers, showMember } from './members';
-import { pointsOutstanding } from './outstanding';
 
 export const officeHandlers = {
   'GET /office/branches': ({ catalog }) => whole([...catalog.branches.values()].map(branchSummary)),
@@ -55,5 +55,5 @@ export const officeHandlers = {
   'PUT /office/members/:id/email': (call) => changeEmail(call, call.params.id, call.body),
 
   'GET /office/log': (call) => listLog(call, call.query),
-  'GET /office/points-outstanding': pointsOutstanding,
+  'GET /office/points-outstanding': ({ db, now }) => pointsOutstanding(db, now),
 } satisfies Partial<Handlers>;

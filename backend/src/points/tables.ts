@@ -38,3 +38,20 @@ export const pointEntries = pgTable(
   },
   (table) => [primaryKey({ columns: [table.memberId, table.serial] })],
 );
+
+/**
+ * What all accounts hold, by the month in which it expires. A trigger on the accounts keeps it. Each connection
+ * adds to rows of its own, so that no write waits for another; only the sums over all writers mean anything.
+ */
+export const pointTotals = pgTable(
+  'point_totals',
+  {
+    /** The connection's process id. */
+    writer: integer().notNull(),
+    /** As `2028-01`, or `owed` for negative balances. */
+    month: text().notNull(),
+    points: bigint({ mode: 'number' }).notNull(),
+    members: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.writer, table.month] })],
+);

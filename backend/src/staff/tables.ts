@@ -1,6 +1,6 @@
 import type { Instant } from '@karaoke/domain/time';
 import type { StaffRole } from '@karaoke/domain/vocabulary';
-import { sql } from 'drizzle-orm';
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { branches } from '../catalog/tables';
 import { instant, json } from '../db/columns';
@@ -52,5 +52,14 @@ export const staffLog = pgTable(
     reason: text(),
     details: json<Record<string, unknown>>().notNull(),
   },
-  (table) => [index().on(table.subjectId)],
+  (table) => [
+    index().on(table.subjectId),
+    index().on(table.login, table.id),
+    index('staff_log_subject_index').on(subjectIn(table.action), table.id),
+  ],
 );
+
+/** The `bill` of `bill.void`. */
+export function subjectIn(action: Column): SQL<string> {
+  return sql`split_part(${action}, '.', 1)`;
+}
