@@ -1,12 +1,16 @@
 -- All at once and before the slow part, so that this cannot deadlock halfway with servers that are still running.
 LOCK TABLE point_accounts, card_tokens, favourites, staff_log, idempotency_records;
 --> statement-breakpoint
+CREATE TABLE "account_changes" (
+	"sign" integer NOT NULL,
+	"balance" bigint,
+	"lots" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "point_totals" (
-	"writer" integer NOT NULL,
-	"month" text NOT NULL,
+	"month" text PRIMARY KEY NOT NULL,
 	"points" bigint NOT NULL,
-	"members" integer NOT NULL,
-	CONSTRAINT "point_totals_writer_month_pk" PRIMARY KEY("writer","month")
+	"members" integer NOT NULL
 );
 --> statement-breakpoint
 DROP INDEX "card_tokens_issued_at_index";--> statement-breakpoint
@@ -29,20 +33,17 @@ CREATE VIEW recounted_point_totals AS
   SELECT month, sum(points) AS points, count(*) AS members
   FROM point_accounts, holdings_of(balance, lots) GROUP BY month;
 --> statement-breakpoint
-INSERT INTO point_totals SELECT 0, * FROM recounted_point_totals;
+INSERT INTO point_totals TABLE recounted_point_totals;
 --> statement-breakpoint
-CREATE FUNCTION keep_point_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+-- Giving its empty pages back would lock out every claim for a moment.
+ALTER TABLE account_changes SET (vacuum_truncate = false);
+--> statement-breakpoint
+CREATE FUNCTION note_account_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO point_totals AS total
-  SELECT pg_backend_pid(), month, sum(sign * points), sum(sign) FROM (
-    SELECT 1 AS sign, * FROM holdings_of(NEW.balance, NEW.lots)
-    UNION ALL SELECT -1, * FROM holdings_of(OLD.balance, OLD.lots)
-  ) change GROUP BY month HAVING sum(sign * points) <> 0
-  ON CONFLICT (writer, month) DO UPDATE
-    SET points = total.points + excluded.points, members = total.members + excluded.members;
+  INSERT INTO account_changes VALUES (-1, OLD.balance, OLD.lots), (1, NEW.balance, NEW.lots);
   RETURN NULL;
 END $$;
 --> statement-breakpoint
 -- A trigger, so that the totals also follow what an older server writes during an upgrade.
-CREATE TRIGGER keep_point_totals AFTER INSERT OR UPDATE OR DELETE ON point_accounts
-  FOR EACH ROW EXECUTE FUNCTION keep_point_totals();
+CREATE TRIGGER note_account_change AFTER INSERT OR UPDATE OR DELETE ON point_accounts
+  FOR EACH ROW EXECUTE FUNCTION note_account_change();

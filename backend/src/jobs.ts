@@ -4,14 +4,14 @@ import { settleAllNoShows } from './bookings/holds';
 import { clearOldTokens } from './cards/tokens';
 import { clearOldIdempotencyRecords } from './http/idempotency';
 import { expireDuePoints } from './points/expiry';
-import { mergePointTotals } from './points/outstanding';
+import { addUpAccountChanges } from './points/outstanding';
 import type { Services } from './services';
 import { clearOldStaffSessions } from './staff/sessions';
 
 const JOBS = [
   settleAllNoShows,
   expireDuePoints,
-  mergePointTotals,
+  addUpAccountChanges,
   clearOldTokens,
   clearOldIdempotencyRecords,
   clearOldSignInStates,

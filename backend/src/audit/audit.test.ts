@@ -56,6 +56,7 @@ function withIds(text: string, quote = '') {
 const TABLES = [
   'point_entries',
   'point_accounts',
+  'account_changes',
   'point_totals',
   'bills',
   'bill_members',
@@ -116,8 +117,8 @@ test.each([
   ['Member :leaver: deleted, but the account is open', account('closed = false', ':leaver')],
   ['Member :leaver: entry 1 belongs to no account', 'delete from point_accounts where closed'],
   [
-    'Points outstanding, owed: off by 100 points and -1 members',
-    `delete from point_totals where month = 'owed'`,
+    'Points outstanding, 2030-01: off by 100 points and 1 members',
+    `insert into point_totals values ('2030-01', 100, 1)`,
   ],
 
   [

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { KEPT_TOTALS } from '../points/outstanding';
 
 const everyMemberHasAnOpenAccount = sql`
   select format('Member %s: %s', coalesce(members.id, account.member_id), case
@@ -20,7 +21,7 @@ const entriesNameTheirBill = sql`
 const totalsMatchTheAccounts = sql`
   select format('Points outstanding, %s: off by %s points and %s members', month, sum(points), sum(members))
   from (
-    select month, points, members from point_totals
+    ${KEPT_TOTALS}
     union all select month, -points, -members from recounted_point_totals
   ) difference
   group by month having sum(points) <> 0 or sum(members) <> 0`;

@@ -1,14 +1,13 @@
 import { expire } from '@karaoke/domain/ledger';
 import { sumOf } from '@karaoke/domain/sum';
 import { DAY_MS } from '@karaoke/domain/time';
-import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { coupons } from '../catalog/tables';
 import { simulate } from '../proofs/testing/simulation';
 import { useChain } from '../testing/chain';
 import { expireDuePoints } from './expiry';
-import { mergePointTotals, pointsOutstanding } from './outstanding';
-import { pointAccounts, pointTotals } from './tables';
+import { addUpAccountChanges, pointsOutstanding } from './outstanding';
+import { accountChanges, pointAccounts } from './tables';
 
 const chain = useChain();
 
@@ -39,18 +38,16 @@ test('after random steps, the totals are what the accounts hold on any later day
   }
 });
 
-test('the rows of ended connections are merged, and their sums stay', async () => {
-  await chain.earn(await chain.signUp(), 10_000);
-  // As if two connections had shared the writing. No process has a negative id.
-  await chain.db.orm.execute(sql`insert into ${pointTotals} values
-    (-1, '2040-01', 70, 2), (-2, '2040-01', -20, -1), (-1, '2040-02', 5, 1), (-2, '2040-02', -5, -1)`);
-  const before = await pointsOutstanding(chain.db, chain.now);
-
-  await Promise.all([mergePointTotals(chain.db), mergePointTotals(chain.db)]);
-
-  expect(await pointsOutstanding(chain.db, chain.now)).toEqual(before);
-  const rows = await chain.db.orm.select().from(pointTotals);
-  expect(rows.filter(({ month }) => month >= '2040' && month < '2041')).toMatchObject([
-    { month: '2040-01', points: 50, members: 1 },
-  ]);
+test('changes that several processes add up at once count once, and leave nothing behind', async () => {
+  const guests = await Promise.all([chain.signUp(), chain.signUp(), chain.signUp()]);
+  await Promise.all(
+    guests.map(async (guest) => {
+      for (const yen of [10_000, 20_000, 30_000]) {
+        await chain.earn(guest, yen);
+        await addUpAccountChanges(chain.db);
+      }
+    }),
+  );
+  expect(await chain.db.orm.$count(accountChanges)).toBe(0);
+  expect(await pointsOutstanding(chain.db, chain.now)).toEqual(await countedByHand(chain.now));
 });

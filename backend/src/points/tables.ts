@@ -39,19 +39,21 @@ export const pointEntries = pgTable(
   (table) => [primaryKey({ columns: [table.memberId, table.serial] })],
 );
 
+/** What all accounts held, by the month in which it expires, before the changes below. */
+export const pointTotals = pgTable('point_totals', {
+  /** As `2028-01`, or `owed` for negative balances. */
+  month: text().primaryKey(),
+  points: bigint({ mode: 'number' }).notNull(),
+  members: integer().notNull(),
+});
+
 /**
- * What all accounts hold, by the month in which it expires. A trigger on the accounts keeps it. Each connection
- * adds to rows of its own, so that no write waits for another; only the sums over all writers mean anything.
+ * Each write to an account, until it is added to the totals. A trigger notes it here, which takes a claim a
+ * fraction of the time that adding up would, and makes it wait for no other.
  */
-export const pointTotals = pgTable(
-  'point_totals',
-  {
-    /** The connection's process id. */
-    writer: integer().notNull(),
-    /** As `2028-01`, or `owed` for negative balances. */
-    month: text().notNull(),
-    points: bigint({ mode: 'number' }).notNull(),
-    members: integer().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.writer, table.month] })],
-);
+export const accountChanges = pgTable('account_changes', {
+  /** -1 for the account as it was, and 1 for what it became. */
+  sign: integer().notNull(),
+  balance: bigint({ mode: 'number' }),
+  lots: json<readonly Lot[]>(),
+});
