@@ -1,5 +1,6 @@
 import { isAwaited, isDue, periodOf, statusAt } from '@karaoke/domain/booking';
 import type { BillInput } from '@karaoke/domain/contract';
+import { parseScan } from '@karaoke/domain/input/codes';
 import { invalid, Refusal } from '@karaoke/domain/refusal';
 import { MINUTE_MS } from '@karaoke/domain/time';
 import { eq } from 'drizzle-orm';
@@ -16,13 +17,16 @@ import {
   type BillRow,
   blankPart,
   insertBill,
+  loadBill,
+  type LoadedBill,
   lockOpenBill,
   partOf,
+  saveBill,
   savePart,
   type Till,
   updateBill,
 } from './records';
-import { holderOf, readScan, scanOnto } from './scans';
+import { holderOf, known, scanOnto } from './scans';
 import { seat } from './seating';
 import { bills } from './tables';
 
@@ -71,12 +75,12 @@ export async function checkIn(
   till: Till,
   bookingId: string,
   input: Partial<BillInput>,
-): Promise<BillRow> {
+): Promise<LoadedBill> {
   const booking = await lockDueBooking(tx, till, bookingId);
   const bill = await seatBooked(tx, till, newBill(till, booking.partySize), booking, input);
   insertBill(tx, bill);
   savePart(tx, { ...blankPart(bill.id, booking.memberId, till.now), listed: true });
-  return bill;
+  return loadBill(tx, till, bill.id);
 }
 
 /** Edits a bill that was opened as a walk-in's, and checks a booking in on it. */
@@ -85,26 +89,27 @@ export async function checkInOnto(
   till: Till,
   billId: string,
   { bookingId, ...edit }: BillEdit & { bookingId: string },
-): Promise<void> {
-  const { bill, participants } = await lockOpenBill(tx, till, billId);
+): Promise<LoadedBill> {
+  const loaded = await lockOpenBill(tx, till, billId);
+  const { bill, participants } = loaded;
   if (bill.bookingId === recordId(bookingId))
-    return updateBill(tx, await editAndSeat(tx, bill, edit, till.now));
+    return saveBill(tx, loaded, await editAndSeat(tx, bill, edit, till.now));
   if (bill.bookingId || bill.correctionOfId) throw invalid('bookingId', 'this bill is for another visit');
   const booking = await lockDueBooking(tx, till, bookingId);
   updateBill(tx, await seatBooked(tx, till, bill, booking, edit));
   const parts = participants.map(({ part }) => part);
   savePart(tx, { ...partOf(parts, bill.id, booking.memberId, till.now), listed: true });
+  return loadBill(tx, till, bill.id);
 }
 
-export async function checkInByCode(tx: Transaction, till: Till, code: string): Promise<BillRow> {
-  const scan = readScan(code);
+export async function checkInByCode(tx: Transaction, till: Till, code: string): Promise<LoadedBill> {
+  const scan = known(parseScan(code));
   const byNumber = scan.kind === 'booking';
   const arrival = byNumber
     ? { bookingNo: scan.digits, memberId: null }
-    : { bookingNo: null, memberId: await holderOf(tx, scan) };
+    : { bookingNo: null, memberId: known(await holderOf(tx, scan)) };
   const booking = await findArriving(tx, branchIn(till.catalog, till.branchId), arrival, till.now);
   if (!booking) throw new Refusal(byNumber ? 'unknown_code' : 'no_booking');
-  const bill = await checkIn(tx, till, booking.id, {});
-  if (!byNumber) await scanOnto(tx, till, bill.id, code);
-  return bill;
+  const loaded = await checkIn(tx, till, booking.id, {});
+  return byNumber ? loaded : scanOnto(tx, till, loaded.bill.id, code);
 }

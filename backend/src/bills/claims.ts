@@ -47,7 +47,7 @@ const selectPartsByCode = query((orm, $: { code: string }) =>
     .where(eq(billMembers.billId, billIdOfCode($.code))),
 );
 
-export const setPlaces = command((orm, $: { billId: string; places: number }) =>
+const setPlaces = command((orm, $: { billId: string; places: number }) =>
   orm.update(bills).set({ places: $.places }).where(eq(bills.id, $.billId)),
 );
 

@@ -16,11 +16,12 @@ import {
   blankBill,
   deleteBill,
   insertBill,
+  type LoadedBill,
   lockBillAndAccounts,
   lockOpenBill,
   requireOpen,
+  saveBill,
   type Till,
-  updateBill,
 } from './records';
 import { reasonToKeep } from './reasons';
 import { seat } from './seating';
@@ -64,22 +65,23 @@ export function newBill({ branchId, now }: Till, guests: number): BillRow {
   return blankBill(randomUUID(), branchId, [{ guests, startedAt: now, endedAt: null }]);
 }
 
-export async function openBill(tx: Transaction, till: Till, input: BillInput): Promise<BillRow> {
+export async function openBill(tx: Transaction, till: Till, input: BillInput): Promise<LoadedBill> {
   const bill = await editAndSeat(tx, newBill(till, input.guests), input, till.now);
   insertBill(tx, bill);
-  return bill;
+  return { bill, participants: [] };
 }
 
-export async function editBill(tx: Transaction, till: Till, id: string, edit: BillEdit): Promise<void> {
-  const { bill } = await lockOpenBill(tx, till, id);
-  updateBill(tx, await editAndSeat(tx, bill, edit, till.now));
+export async function editBill(tx: Transaction, till: Till, id: string, edit: BillEdit): Promise<LoadedBill> {
+  const loaded = await lockOpenBill(tx, till, id);
+  return saveBill(tx, loaded, await editAndSeat(tx, loaded.bill, edit, till.now));
 }
 
-export async function checkOut(tx: Transaction, till: Till, id: string): Promise<void> {
-  const { bill } = await lockOpenBill(tx, till, id);
+export async function checkOut(tx: Transaction, till: Till, id: string): Promise<LoadedBill> {
+  const loaded = await lockOpenBill(tx, till, id);
+  const { bill } = loaded;
   // Other stays follow the main one, so restarting the clock restarts theirs too.
   const [main] = endStays(bill.stays, till.now);
-  updateBill(tx, { ...bill, stays: [main, ...bill.stays.slice(1)] });
+  return saveBill(tx, loaded, { ...bill, stays: [main, ...bill.stays.slice(1)] });
 }
 
 export async function setDiscount(
@@ -87,12 +89,15 @@ export async function setDiscount(
   till: Till,
   id: string,
   discount: { yen: number; reason: string },
-): Promise<void> {
-  const { bill } = await lockOpenBill(tx, till, id);
+): Promise<LoadedBill> {
+  const [loaded, reason] = await Promise.all([
+    lockOpenBill(tx, till, id),
+    reasonToKeep(tx, id, discount.reason),
+  ]);
+  const { bill } = loaded;
   const { yen } = discount;
-  const reason = await reasonToKeep(tx, bill, discount.reason);
-  updateBill(tx, { ...bill, manualDiscount: yen > 0 ? { yen, reason } : null });
   logAction(tx, till, { action: 'bill.discount', subjectId: bill.id, reason, details: { yen } });
+  return saveBill(tx, loaded, { ...bill, manualDiscount: yen > 0 ? { yen, reason } : null });
 }
 
 export async function discardBill(tx: Transaction, till: Till, id: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { BillTotal } from '@karaoke/domain/bill-total';
 import { businessDateAt } from '@karaoke/domain/business-day';
-import type { Bill, Issuer, Payment, PaymentInput } from '@karaoke/domain/contract';
+import type { Issuer, Payment, PaymentInput } from '@karaoke/domain/contract';
 import { CLAIM_ALPHABET } from '@karaoke/domain/input/codes';
 import { CLAIM } from '@karaoke/domain/limits';
 import { invalid, Refusal } from '@karaoke/domain/refusal';
@@ -21,6 +21,7 @@ import { randomText } from '../secrets';
 import { earn } from './earning';
 import {
   type BillRow,
+  type LoadedBill,
   lockBillAndAccounts,
   type LockedParticipant,
   type PaidBillRow,
@@ -31,7 +32,7 @@ import {
   updateBill,
 } from './records';
 import { claimCodes } from './tables';
-import { billView, totalOf } from './view';
+import { totalOf } from './view';
 
 const insertClaimCode = command((orm, $: { code: string; billId: string }) =>
   orm.insert(claimCodes).values({ code: $.code, billId: $.billId }),
@@ -127,7 +128,7 @@ export async function payBill(
   till: Till,
   billId: string,
   input: PaymentInput,
-): Promise<Bill> {
+): Promise<LoadedBill> {
   const { catalog, now, staff } = till;
   const { bill, participants } = await lockBillAndAccounts(tx, till, billId);
   requireOpen(bill);
@@ -159,5 +160,5 @@ export async function payBill(
   const settled = await Promise.all(
     participants.map((each) => settleMember(tx, till, paid, each, spends.get(each.part.memberId) ?? 0)),
   );
-  return billView(till, { bill: paid, participants: settled });
+  return { bill: paid, participants: settled };
 }

@@ -2,6 +2,7 @@ import { withoutPersonalData } from '@karaoke/domain/office/reasons';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { query } from '../db/statements';
+import { recordId } from '../http/records';
 import { members } from '../members/tables';
 import { billMembers } from './tables';
 
@@ -14,6 +15,6 @@ const selectProfiles = query((orm, $: { id: string }) =>
 );
 
 /** A bill outlives its members, so a reason is kept without what would identify them. */
-export async function reasonToKeep(db: Queryable, bill: { id: string }, typed: string): Promise<string> {
-  return withoutPersonalData(typed, ...(await selectProfiles(db, bill)));
+export async function reasonToKeep(db: Queryable, billId: string, typed: string): Promise<string> {
+  return withoutPersonalData(typed, ...(await selectProfiles(db, { id: recordId(billId) })));
 }

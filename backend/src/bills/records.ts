@@ -80,6 +80,16 @@ export const updateBill = command((orm, $: BillRow) => {
   return orm.update(bills).set(fields).where(eq(bills.id, id));
 });
 
+/** Stores a changed bill, and gives it with the participants that were loaded, which saves reading both back. */
+export function saveBill(
+  tx: Transaction,
+  { participants }: Pick<LoadedBill, 'participants'>,
+  bill: BillRow,
+): LoadedBill {
+  updateBill(tx, bill);
+  return { bill, participants };
+}
+
 export const deleteBill = command((orm, $: { id: string }) => orm.delete(bills).where(eq(bills.id, $.id)));
 
 export const savePart = command((orm, $: PartRow) =>
@@ -152,6 +162,7 @@ function ownBill(bill: BillRow | undefined, { branchId }: Till): BillRow {
   return found(bill?.branchId === branchId ? bill : undefined);
 }
 
+/** Inside a transaction, this reads the writes queued so far. */
 export async function loadBill(db: Queryable, till: Till, billId: string): Promise<LoadedBill> {
   const key = { id: recordId(billId) };
   const [bill, participants] = await Promise.all([selectBill(db, key), selectParticipants(db, key)]);

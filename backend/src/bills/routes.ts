@@ -8,32 +8,33 @@ import { summariseDay } from './day-summary';
 import { checkOut, discardBill, editBill, openBill, setDiscount } from './editing';
 import { findPaidBills, showFloor } from './lists';
 import { payBill } from './payment';
-import type { Till } from './records';
+import { loadBill, type LoadedBill, type Till } from './records';
 import { removeCoupon, removeMember, scanOnto } from './scans';
-import { showBill } from './view';
+import { billView } from './view';
 import { correctBill, raisePlaces, voidBill } from './voids';
 
 type TillCall = Till & { once: Once };
 
-function writeOnce(call: TillCall, run: (tx: Transaction) => Promise<Bill>): Promise<Bill> {
-  return call.once({ run, remember: ({ id }) => ({ id }), recall: ({ id }) => showBill(call.db, call, id) });
+async function showBill(till: Till, billId: string): Promise<Bill> {
+  return billView(till, await loadBill(till.db, till, billId));
 }
 
-/** Opens a bill and answers with it. */
-function create(call: TillCall, open: (tx: Transaction) => Promise<{ id: string }>): Promise<Bill> {
-  return writeOnce(call, async (tx) => showBill(tx, call, (await open(tx)).id));
+/** Opens or changes a bill, and answers with it. */
+function write(call: TillCall, run: (tx: Transaction) => Promise<LoadedBill>): Promise<Bill> {
+  return call.once({
+    run: async (tx) => billView(call, await run(tx)),
+    remember: ({ id }) => ({ id }),
+    recall: ({ id }) => showBill(call, id),
+  });
 }
 
-/** Changes the bill in the path and answers with it. */
+/** The same for the bill in the path. */
 function change<Body>(
   call: TillCall & { params: { id: string } },
-  operation: (tx: Transaction, till: Till, billId: string, body: Body) => Promise<unknown>,
+  operation: (tx: Transaction, till: Till, billId: string, body: Body) => Promise<LoadedBill>,
   body: Body,
 ): Promise<Bill> {
-  return writeOnce(call, async (tx) => {
-    await operation(tx, call, call.params.id, body);
-    return showBill(tx, call, call.params.id);
-  });
+  return write(call, (tx) => operation(tx, call, call.params.id, body));
 }
 
 export const billHandlers = {
@@ -42,14 +43,12 @@ export const billHandlers = {
   'GET /counter/floor': showFloor,
   'GET /counter/summary': (call) => summariseDay(call, call.query.date),
   'GET /counter/bills': (call) => findPaidBills(call, call.query),
-  'GET /counter/bills/:id': (call) => showBill(call.db, call, call.params.id),
+  'GET /counter/bills/:id': (call) => showBill(call, call.params.id),
 
-  'POST /counter/check-ins': (call) => create(call, (tx) => checkInByCode(tx, call, call.body.code)),
+  'POST /counter/check-ins': (call) => write(call, (tx) => checkInByCode(tx, call, call.body.code)),
   'POST /counter/bills': (call) => {
     const { bookingId, ...input } = call.body;
-    return create(call, (tx) =>
-      bookingId ? checkIn(tx, call, bookingId, input) : openBill(tx, call, input),
-    );
+    return write(call, (tx) => (bookingId ? checkIn(tx, call, bookingId, input) : openBill(tx, call, input)));
   },
   'PATCH /counter/bills/:id': (call) => {
     const { bookingId, ...edit } = call.body;
@@ -59,15 +58,15 @@ export const billHandlers = {
   'POST /counter/bills/:id/check-out': (call) => change(call, checkOut, undefined),
   'PUT /counter/bills/:id/discount': (call) => change(call, setDiscount, call.body),
 
-  'POST /counter/bills/:id/scans': (call) =>
-    call.db.transaction((tx) => scanOnto(tx, call, call.params.id, call.body.code)),
+  'POST /counter/bills/:id/scans': async (call) => {
+    const scanned = await call.db.transaction((tx) => scanOnto(tx, call, call.params.id, call.body.code));
+    return { ...billView(call, scanned), scan: scanned.scan };
+  },
   'DELETE /counter/bills/:id/members/:memberNo': (call) => change(call, removeMember, call.params.memberNo),
   'DELETE /counter/bills/:id/coupon': (call) => change(call, removeCoupon, undefined),
 
-  'POST /counter/bills/:id/payment': (call) =>
-    writeOnce(call, (tx) => payBill(tx, call, call.params.id, call.body)),
+  'POST /counter/bills/:id/payment': (call) => change(call, payBill, call.body),
   'POST /counter/bills/:id/void': (call) => change(call, voidBill, call.body.reason),
-  'POST /counter/bills/:id/correction': (call) =>
-    create(call, (tx) => correctBill(tx, call, call.params.id, call.body.reason)),
+  'POST /counter/bills/:id/correction': (call) => change(call, correctBill, call.body.reason),
   'PUT /counter/bills/:id/places': (call) => change(call, raisePlaces, call.body),
 } satisfies Partial<Handlers>;

@@ -17,6 +17,7 @@ import { logAction } from '../staff/log';
 import {
   partOf,
   loadBill,
+  type LoadedBill,
   lockBillAndAccounts,
   lockOpenBill,
   type PartRow,
@@ -25,7 +26,6 @@ import {
   type Till,
 } from './records';
 import { billMembers } from './tables';
-import { billView } from './view';
 
 interface Scan {
   kind: ScanKind;
@@ -52,20 +52,16 @@ const unlist = command((orm, $: { billId: string; memberId: string }) =>
     .where(and(eq(billMembers.billId, $.billId), eq(billMembers.memberId, $.memberId))),
 );
 
-function known<T>(record: T | null | undefined): T {
+export function known<T>(record: T | null | undefined): T {
   if (!record) throw new Refusal('unknown_code');
   return record;
 }
 
-export function readScan(code: string): Scan {
-  return known(parseScan(code));
-}
-
 /** The member whom a card token, member number or coupon code belongs to. */
-export async function holderOf(tx: Transaction, { kind, digits }: Scan): Promise<string> {
-  if (kind === 'card') return known(await findToken(tx, { token: digits })).memberId;
-  if (kind === 'coupon') return known(await findGrant(tx, { code: digits })).memberId;
-  return known(kind === 'member' ? await findMemberByNo(tx, { memberNo: digits }) : null).id;
+export async function holderOf(tx: Transaction, { kind, digits }: Scan): Promise<string | undefined> {
+  if (kind === 'card') return (await findToken(tx, { token: digits }))?.memberId;
+  if (kind === 'coupon') return (await findGrant(tx, { code: digits }))?.memberId;
+  return kind === 'member' ? (await findMemberByNo(tx, { memberNo: digits }))?.id : undefined;
 }
 
 async function scanCard(tx: Transaction, { now }: Till, billId: string, token: string): Promise<Effect> {
@@ -116,21 +112,24 @@ export async function scanOnto(
   till: Till,
   billId: string,
   code: string,
-): Promise<ScannedBill> {
-  const { bill, participants } = await lockOpenBill(tx, till, billId);
-  const scan = readScan(code);
-  const memberId = await holderOf(tx, scan);
+): Promise<LoadedBill & Pick<ScannedBill, 'scan'>> {
+  const scan = parseScan(code);
+  const [{ bill, participants }, holder] = await Promise.all([
+    lockOpenBill(tx, till, billId),
+    scan && holderOf(tx, scan),
+  ]);
+  const memberId = known(holder);
   const ledger = known(await lockAccount(tx, memberId, till.now));
   const parts = participants.map(({ part }) => part);
   const others = parts.filter((part) => part.listed && part.memberId !== memberId);
   if (others.length >= BILL.maxGuests) throw new Refusal('too_many_members');
 
-  const { outcome, change } = await effectOf(tx, till, bill.id, scan, ledger);
+  const { outcome, change } = await effectOf(tx, till, bill.id, known(scan), ledger);
   const before = partOf(parts, bill.id, memberId, till.now);
   savePart(tx, { ...before, listed: true, ...change });
   const after = await loadBill(tx, till, bill.id);
   const { memberNo } = known(after.participants.find(({ part }) => part.memberId === memberId)?.member);
-  return { ...billView(till, after), scan: { outcome, memberNo } };
+  return { ...after, scan: { outcome, memberNo } };
 }
 
 /** The member's row stays, unlisted: on a corrected copy it may carry their claim. */
@@ -139,16 +138,18 @@ export async function removeMember(
   till: Till,
   billId: string,
   memberNo: string,
-): Promise<void> {
+): Promise<LoadedBill> {
   const { bill, participants } = await lockBillAndAccounts(tx, till, billId);
   requireOpen(bill);
   const part = participants.find(({ member }) => member?.memberNo === memberNo)?.part;
-  if (!part) return;
+  if (!part) return { bill, participants };
   freeTokens(tx, part);
   unlist(tx, part);
+  return loadBill(tx, till, bill.id);
 }
 
-export async function removeCoupon(tx: Transaction, till: Till, billId: string): Promise<void> {
+export async function removeCoupon(tx: Transaction, till: Till, billId: string): Promise<LoadedBill> {
   const { bill } = await lockOpenBill(tx, till, billId);
   clearCoupon(tx, { billId: bill.id });
+  return loadBill(tx, till, bill.id);
 }

@@ -7,17 +7,14 @@ import { endStays, guestsOf } from '@karaoke/domain/stays';
 import { sumOf } from '@karaoke/domain/sum';
 import { type Instant, MINUTE_MS, toIso } from '@karaoke/domain/time';
 import { tariffIn } from '../catalog/catalog';
-import type { Queryable } from '../db/database';
 import type { Context } from '../http/call';
 import { standingAt } from '../points/member-view';
 import {
   type BillRow,
-  loadBill,
   type LoadedBill,
   type PaidBillRow,
   type Participant,
   type PartRow,
-  type Till,
   wasPaid,
 } from './records';
 
@@ -150,9 +147,4 @@ export function billSummary(bill: Listed, totalYen: number, memberCount: number)
     visitedAt: isoOrNull(bill.visitedAt) ?? undefined,
     claimCode: bill.claimCode ?? undefined,
   };
-}
-
-/** Inside a transaction, this shows the writes queued so far. */
-export async function showBill(db: Queryable, till: Till, billId: string): Promise<Bill> {
-  return billView(till, await loadBill(db, till, billId));
 }

@@ -5,21 +5,23 @@ import { eq } from 'drizzle-orm';
 import { settleGrantsAfterVoid } from '../coupons/grants';
 import type { Transaction } from '../db/database';
 import { queryOne } from '../db/statements';
+import { recordId } from '../http/records';
 import { logAction } from '../staff/log';
-import { setPlaces } from './claims';
 import {
-  type BillRow,
   blankBill,
   blankPart,
   insertBill,
+  type LoadedBill,
   lockBill,
   lockBillAndAccounts,
   type LockedBill,
   type LockedParticipant,
+  type Participant,
+  type PartRow,
   requirePaid,
+  saveBill,
   savePart,
   type Till,
-  updateBill,
 } from './records';
 import { reasonToKeep } from './reasons';
 import { bills } from './tables';
@@ -31,15 +33,16 @@ const findCopy = queryOne((orm, $: { id: string }) =>
 async function undoForMember(
   tx: Transaction,
   { catalog, branchId }: Till,
-  { part, ledger }: LockedParticipant,
-): Promise<void> {
-  if (!ledger) return;
+  { part, member, account, ledger }: LockedParticipant,
+): Promise<Participant> {
+  if (!ledger) return { part, member, account };
   const from = rankOf(catalog.ranks, ledger.account).id;
   if (part.spentPoints > 0 || part.earnedPoints !== null)
     await ledger.undoBill({ billId: part.billId, branchId });
   const to = rankOf(catalog.ranks, ledger.account).id;
   if (to !== from || part.coupon)
     await settleGrantsAfterVoid(tx, { memberId: part.memberId, from, to }, part.coupon?.code);
+  return { part, member, account: ledger.account };
 }
 
 async function voidLocked(
@@ -47,17 +50,37 @@ async function voidLocked(
   till: Till,
   { bill, participants }: LockedBill,
   reason: string,
-): Promise<void> {
+): Promise<LoadedBill> {
   requirePaid(bill);
-  await Promise.all(participants.map((participant) => undoForMember(tx, till, participant)));
-  updateBill(tx, { ...bill, status: 'voided', voided: { at: till.now, by: till.staff.login, reason } });
+  const undone = await Promise.all(participants.map((participant) => undoForMember(tx, till, participant)));
   const details = { branchId: bill.branchId, totalYen: bill.receipt.total.totalYen };
   logAction(tx, till, { action: 'bill.void', subjectId: bill.id, reason, details });
+  const voided = { at: till.now, by: till.staff.login, reason };
+  return saveBill(tx, { participants: undone }, { ...bill, status: 'voided', voided });
 }
 
-export async function voidBill(tx: Transaction, till: Till, billId: string, reason: string): Promise<void> {
-  const locked = await lockBillAndAccounts(tx, till, billId);
-  await voidLocked(tx, till, locked, await reasonToKeep(tx, locked.bill, reason));
+export async function voidBill(
+  tx: Transaction,
+  till: Till,
+  billId: string,
+  typedReason: string,
+): Promise<LoadedBill> {
+  const [locked, reason] = await Promise.all([
+    lockBillAndAccounts(tx, till, billId),
+    reasonToKeep(tx, billId, typedReason),
+  ]);
+  return voidLocked(tx, till, locked, reason);
+}
+
+function carriedOver(part: PartRow, copyId: string): PartRow {
+  const { memberId, addedAt, listed, coupon, spentPoints, multiplierHundredths } = part;
+  return {
+    ...blankPart(copyId, memberId, addedAt),
+    listed,
+    coupon,
+    carriedPoints: spentPoints,
+    multiplierHundredths,
+  };
 }
 
 /** Voids a bill and opens a copy that remembers who spent on it, who claimed it and how it was paid. */
@@ -66,15 +89,18 @@ export async function correctBill(
   till: Till,
   billId: string,
   typedReason: string,
-): Promise<BillRow> {
-  const locked = await lockBillAndAccounts(tx, till, billId);
-  const { bill, participants } = locked;
-  const earlierCopy = await findCopy(tx, bill);
+): Promise<LoadedBill> {
+  const id = recordId(billId);
+  const [locked, earlierCopy, reason] = await Promise.all([
+    lockBillAndAccounts(tx, till, id),
+    findCopy(tx, { id }),
+    reasonToKeep(tx, id, typedReason),
+  ]);
+  const { bill } = locked;
   if (earlierCopy) throw new Refusal('already_corrected', earlierCopy);
   // A voided bill has been refunded, so a copy would count money as paid that is no longer in the till.
   requirePaid(bill);
-  const reason = await reasonToKeep(tx, bill, typedReason);
-  await voidLocked(tx, till, locked, reason);
+  const voided = await voidLocked(tx, till, locked, reason);
 
   const copy = {
     ...blankBill(randomUUID(), bill.branchId, bill.stays),
@@ -85,35 +111,30 @@ export async function correctBill(
     places: bill.places > bill.receipt.guests ? bill.places : null,
   };
   insertBill(tx, copy);
-  for (const { part } of participants) {
-    const { memberId, addedAt, listed, coupon, spentPoints, multiplierHundredths } = part;
-    savePart(tx, {
-      ...blankPart(copy.id, memberId, addedAt),
-      listed,
-      coupon,
-      carriedPoints: spentPoints,
-      multiplierHundredths,
-    });
-  }
+  const participants = voided.participants.map((each) => ({
+    ...each,
+    part: carriedOver(each.part, copy.id),
+  }));
+  for (const { part } of participants) savePart(tx, part);
   logAction(tx, till, { action: 'bill.correct', subjectId: bill.id, reason, details: { copyId: copy.id } });
-  return copy;
+  return { bill: copy, participants };
 }
 
 export async function raisePlaces(
   tx: Transaction,
   till: Till,
   billId: string,
-  { places, reason }: { places: number; reason: string },
-): Promise<void> {
-  const { bill } = await lockBill(tx, till, billId);
+  { places, reason: typedReason }: { places: number; reason: string },
+): Promise<LoadedBill> {
+  const [loaded, reason] = await Promise.all([
+    lockBill(tx, till, billId),
+    reasonToKeep(tx, billId, typedReason),
+  ]);
+  const { bill } = loaded;
   requirePaid(bill);
   if (places < bill.places) throw invalid('places', `can only be raised, and the bill has ${bill.places}`);
-  if (places === bill.places) return;
-  setPlaces(tx, { billId: bill.id, places });
-  logAction(tx, till, {
-    action: 'bill.places',
-    subjectId: bill.id,
-    reason: await reasonToKeep(tx, bill, reason),
-    details: { from: bill.places, to: places },
-  });
+  if (places === bill.places) return loaded;
+  const details = { from: bill.places, to: places };
+  logAction(tx, till, { action: 'bill.places', subjectId: bill.id, reason, details });
+  return saveBill(tx, loaded, { ...bill, places });
 }
