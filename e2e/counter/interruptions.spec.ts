@@ -28,6 +28,20 @@ async function expectSpentOnce({ api }: SignedInMember) {
   expect(items.map(({ points }) => points)).toEqual([-300, 500]);
 }
 
+test('a typed item that is added again after a lost reply is charged once', async ({ till }) => {
+  let isLost = true;
+  await till.page.route('**/counter/bills/*', (route) =>
+    isLost && route.request().method() === 'PATCH' ? loseReply(route) : route.continue(),
+  );
+  await till.press('Other item');
+  await till.answer({ Name: 'Cake', 'Price with tax': 700, Quantity: 2 }, 'Add');
+  await expect(till.dialog).toContainText('Could not reach the server.');
+  isLost = false;
+  await till.answer({}, 'Add');
+  await expect(till.dialog).toBeHidden();
+  await expect(till.figure('Total')).toHaveText('¥3,400');
+});
+
 test('a double tap pays once', async ({ till, aiko }) => {
   await till.payButton.dblclick();
   await till.expectPaid();

@@ -1,6 +1,6 @@
 import { formatYen } from '@karaoke/client/format';
 import { colors } from '@karaoke/client/tokens';
-import type { MenuItem } from '@karaoke/domain/contract';
+import type { BillItem, MenuItem } from '@karaoke/domain/contract';
 import { searchKey } from '@karaoke/domain/input/text';
 import { BILL } from '@karaoke/domain/limits';
 import RestaurantRounded from '@mui/icons-material/RestaurantRounded';
@@ -104,9 +104,12 @@ export function TypedItemDialog({ bill, onClose }: BillDialogProps): ReactNode {
   const t = useWords();
   const [write, send] = useDialogWrite(onClose);
   const { control, handleSubmit } = useForm({ defaultValues: { name: '', price: '', quantity: '1' } });
-  const run = handleSubmit(({ name, price, quantity }) =>
-    send(order(bill.id, { name: name.trim(), priceYen: numberIn(price) }, numberIn(quantity))),
-  );
+  const [beforeFirstTry, setBeforeFirstTry] = useState<BillItem[]>();
+  const run = handleSubmit(({ name, price, quantity }) => {
+    const product = { name: name.trim(), priceYen: numberIn(price) };
+    send(order(bill.id, product, numberIn(quantity), beforeFirstTry));
+    setBeforeFirstTry(beforeFirstTry ?? bill.items);
+  });
   return (
     <FormDialog
       title={t('items.typed')}

@@ -20,7 +20,19 @@ function withMore(items: BillItem[], { name, priceYen }: Product, more: number):
   return changed.filter((item) => item.quantity > 0);
 }
 
-/** Adds some of a product to a bill, or with a negative number takes some off. */
-export function order(billId: string, product: Product, more: number): () => Promise<Bill> {
-  return () => reviseBill(billId, ({ items }) => ({ items: withMore(items, product, more) }));
+/**
+ * Adds some of a product to a bill, or with a negative number takes some off. A repeated try passes the
+ * items as they were before the first, which may have got through without an answer.
+ */
+export function order(
+  billId: string,
+  product: Product,
+  more: number,
+  before?: BillItem[],
+): () => Promise<Bill> {
+  return () =>
+    reviseBill(billId, ({ items }) => {
+      const alreadyAdded = before ? quantityOf(items, product) - quantityOf(before, product) : 0;
+      return { items: withMore(items, product, more - alreadyAdded) };
+    });
 }
