@@ -32,6 +32,7 @@ export function PointsHistoryScreen(): ReactElement {
       {member.data && <BalanceBanner member={member.data} />}
       <PointTotalTiles totals={totals.data} />
       <PillTabs
+        fill
         label={t('points.filter')}
         options={FILTERS.map((value) => ({ value, label: t(`points.filters.${value}`) }))}
         value={filter}
