@@ -48,7 +48,7 @@ function BackgroundWork(): ReactElement | null {
   }, []);
   return module && isSignedIn ? (
     <ErrorBoundary silent>
-      <module.VisitServices />
+      <module.MemberServices />
     </ErrorBoundary>
   ) : null;
 }

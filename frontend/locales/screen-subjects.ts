@@ -1,3 +1,6 @@
+import { account } from './account';
+import { bookings } from './bookings';
+import { branches } from './branches';
 import { claim } from './claim';
 import { coupons } from './coupons';
 import { home } from './home';
@@ -5,6 +8,16 @@ import { points } from './points';
 import { profile } from './profile';
 import { rank } from './rank';
 import { signIn } from './sign-in';
-import { visitSubjects } from './visit-subjects';
 
-export const screenSubjects = { claim, coupons, home, points, profile, rank, signIn, ...visitSubjects };
+export const screenSubjects = {
+  account,
+  bookings,
+  branches,
+  claim,
+  coupons,
+  home,
+  points,
+  profile,
+  rank,
+  signIn,
+};

@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { createNativeStackNavigator, NativeStackScreenProps } from '@react-navigation/native-stack';
-import { VISIT_PATHS, type VisitParams } from './visit-routes';
 
 export const TAB_PATHS = {
   Home: '',
@@ -13,11 +12,16 @@ export const TAB_PATHS = {
 export type TabName = keyof typeof TAB_PATHS;
 export type TabParams = Record<TabName, undefined>;
 
-type MemberParams = VisitParams & {
+type MemberParams = {
   ScanBill: { code?: string } | undefined;
   PointsHistory: undefined;
   Rank: undefined;
   CouponDetail: { id: string };
+  BranchDetail: { branchId: string };
+  Booking: { branchId?: string; bookingId?: string } | undefined;
+  MyBookings: undefined;
+  BookingDetail: { bookingId: string };
+  EditProfile: undefined;
 };
 
 /** The screens that open above the tabs, with their addresses. */
@@ -26,7 +30,11 @@ export const MEMBER_PATHS: Record<keyof MemberParams, string> = {
   PointsHistory: 'points',
   Rank: 'rank',
   CouponDetail: 'coupons/:id',
-  ...VISIT_PATHS,
+  BranchDetail: 'branches/:branchId',
+  Booking: 'book',
+  MyBookings: 'bookings',
+  BookingDetail: 'bookings/:bookingId',
+  EditProfile: 'account/profile',
 };
 
 export type RootParams = MemberParams & {

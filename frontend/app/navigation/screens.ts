@@ -1,5 +1,12 @@
 import { screenSubjects } from '@/locales/screen-subjects';
 import { addSubjects } from '@/utils/i18n';
+import { AccountScreen } from '../account/account';
+import { EditProfileScreen } from '../account/edit-profile';
+import { BookingScreen } from '../bookings/booking';
+import { BookingDetailScreen } from '../bookings/booking-detail';
+import { MyBookingsScreen } from '../bookings/my-bookings';
+import { BranchDetailScreen } from '../branches/branch-detail';
+import { BranchSearchScreen } from '../branches/branch-search';
 import { CouponDetailScreen } from '../coupon-detail';
 import { CouponsScreen } from '../coupons';
 import { HomeScreen } from '../home';
@@ -10,9 +17,8 @@ import { NewProfileScreen } from '../sign-in/new-profile';
 import { SignInCodeScreen } from '../sign-in/sign-in-code';
 import { WelcomeScreen } from '../sign-in/welcome';
 import type { RootParams, TabName } from './routes';
-import { visitScreens } from './visit-screens';
 
-export { VisitServices } from './visit-screens';
+export { MemberServices } from '../member-services';
 
 addSubjects(screenSubjects);
 
@@ -30,5 +36,11 @@ export const screens = {
   ScanBill: ScanBillScreen,
   PointsHistory: PointsHistoryScreen,
   Rank: RankScreen,
-  ...visitScreens,
+  Branches: BranchSearchScreen,
+  BranchDetail: BranchDetailScreen,
+  Booking: BookingScreen,
+  MyBookings: MyBookingsScreen,
+  BookingDetail: BookingDetailScreen,
+  Account: AccountScreen,
+  EditProfile: EditProfileScreen,
 } satisfies Record<Exclude<keyof RootParams | TabName, 'Tabs' | 'Card'>, unknown>;
