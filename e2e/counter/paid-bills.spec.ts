@@ -132,6 +132,7 @@ test('a correction keeps the points spent and handles only the difference, eithe
   await till.press('¥1,000');
   await till.pay();
   await expect(till.figure('Change', till.receipt)).toHaveText('¥400');
+  await expect(till.page.getByText('Corrected copy · 15 Jan 2027 20:00')).toBeVisible();
 
   await correct();
   await till.scan(await cardOf(aiko));

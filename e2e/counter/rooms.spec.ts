@@ -48,7 +48,7 @@ test('four stay from 19:00 to 23:00 and two more from 22:00: ¥15,120 and six pl
 
   const charge = till.page.getByRole('region', { name: 'Room charge' });
   await expect(charge).toContainText('¥420 × 8 half hours × 4 guests');
-  await expect(charge).toContainText('¥420 × 2 half hours × 2 guests');
+  await expect(charge).toContainText('¥420 × 2 half hours × 2 guests (stay 22:00–23:00)');
   await expect(charge).toContainText('Membership saved ¥5,040');
   await expect(till.figure('Total')).toHaveText('¥15,120');
   await till.pay();

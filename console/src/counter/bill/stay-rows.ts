@@ -16,10 +16,15 @@ export function toMinute(at: string | Instant): string {
   return toIso(new Date(at).getTime()).slice(0, 16);
 }
 
+/** Checking out ends the main stay, and with it those of the guests who were still here. */
+export function endOf(stay: Bill['stays'][number], stays: Bill['stays']): string | null {
+  return stay.endedAt ?? stays[0]?.endedAt ?? null;
+}
+
 export function rowsOf({ stays }: StaysOfBill): StayRow[] {
-  return stays.map(({ guests, startedAt, endedAt }) => {
-    const end = endedAt ?? stays[0]?.endedAt;
-    return { guests: String(guests), from: toMinute(startedAt), until: end ? toMinute(end) : '' };
+  return stays.map((stay) => {
+    const end = endOf(stay, stays);
+    return { guests: String(stay.guests), from: toMinute(stay.startedAt), until: end ? toMinute(end) : '' };
   });
 }
 

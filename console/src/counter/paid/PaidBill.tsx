@@ -27,7 +27,8 @@ function Outcome({ bill }: { bill: Bill }): ReactNode {
       <div>
         <Typography variant="h1">{t(bill.voided ? 'paid.voidedTitle' : 'paid.title')}</Typography>
         <Typography color="textSecondary">
-          {describeRoom(bill.roomId)} · {bill.visitedAt && formatDateTime(bill.visitedAt, language)}
+          {bill.correctionOf ? t('floor.correction') : describeRoom(bill.roomId)} ·{' '}
+          {bill.visitedAt && formatDateTime(bill.visitedAt, language)}
         </Typography>
       </div>
     </Stack>

@@ -1,6 +1,7 @@
 import { formatTime, formatYen } from '@karaoke/client/format';
 import type { Bill, RoomLine } from '@karaoke/domain/contract';
 import { i18n } from '../../i18n';
+import { endOf } from '../bill/stay-rows';
 import type { Figure } from '../parts/Figures';
 import { words } from '.';
 
@@ -23,10 +24,8 @@ export function describeRoomLine(line: RoomLine, { stays }: Bill): { label: stri
     units: words('charges.units', { count: line.units }),
     guests: words('guests', { count: line.guests }),
   });
-  const whose = stay && {
-    from: formatTime(stay.startedAt),
-    until: stay.endedAt ? formatTime(stay.endedAt) : '',
-  };
+  const end = stay && endOf(stay, stays);
+  const whose = stay && { from: formatTime(stay.startedAt), until: end ? formatTime(end) : '' };
   return {
     label: line.unit === 'freeTime' ? words('charges.freeTime', { band }) : band,
     detail: whose ? words('charges.ofStay', { sum, ...whose }) : sum,
