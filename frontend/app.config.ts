@@ -35,7 +35,7 @@ const config: ExpoConfig = {
   name: en.ios.CFBundleDisplayName,
   slug: 'karaoke-members',
   scheme: 'karaoke',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/images/icon.png',
