@@ -32,16 +32,17 @@ const findCopy = queryOne((orm, $: { id: string }) =>
 
 async function undoForMember(
   tx: Transaction,
-  { catalog, branchId }: Till,
+  till: Till,
   { part, member, account, ledger }: LockedParticipant,
 ): Promise<Participant> {
   if (!ledger) return { part, member, account };
+  const { catalog, branchId } = till;
   const from = rankOf(catalog.ranks, ledger.account).id;
   if (part.spentPoints > 0 || part.earnedPoints !== null)
     await ledger.undoBill({ billId: part.billId, branchId });
   const to = rankOf(catalog.ranks, ledger.account).id;
   if (to !== from || part.coupon)
-    await settleGrantsAfterVoid(tx, { memberId: part.memberId, from, to }, part.coupon?.code);
+    await settleGrantsAfterVoid(tx, till, { memberId: part.memberId, from, to }, part.coupon?.code);
   return { part, member, account: ledger.account };
 }
 

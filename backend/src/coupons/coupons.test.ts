@@ -27,6 +27,7 @@ beforeAll(async () => {
     { ...coupon, id: 'one-day', validTo: '2027-01-13', branchIds: 'all' },
     { ...coupon, id: 'elsewhere', validTo: '2027-12-31', branchIds: ['hokkaido-01'] },
     { ...coupon, id: 'later-a-perk', validTo: '2027-12-31', branchIds: 'all' },
+    { ...coupon, id: 'used-then-a-perk', validTo: '2027-12-31', branchIds: 'all' },
   ]);
 });
 
@@ -121,4 +122,20 @@ test('a coupon that becomes a perk is withdrawn from those who saw it, until the
   await chain.earn(guest, 300_000);
   expect(await couponsOf(guest, 'later-a-perk')).toMatchObject([{ code, perkOfRankId: 'gold' }]);
   expect(await chain.pay(await chain.scan(bill, code))).toMatchObject({ totalYen: 900 });
+});
+
+test('a void gives back a coupon that has become a perk of a rank reached since', async () => {
+  const guest = await chain.signUp();
+  const code = await codeOf(guest, 'used-then-a-perk');
+  const paid = await chain.pay(await chain.scan(await chain.openBill(1000), code));
+  await chain.db.orm
+    .update(ranks)
+    .set({ perkCouponIds: ['used-then-a-perk'] })
+    .where(eq(ranks.id, 'gold'));
+  await chain.earn(guest, 300_000);
+
+  await chain.void(paid);
+
+  expect(await couponsOf(guest, 'used-then-a-perk')).toMatchObject([{ code, status: 'available' }]);
+  expect(await chain.scan(await chain.openBill(1000), code)).toMatchObject({ totalYen: 900 });
 });

@@ -85,15 +85,21 @@ export async function grantPerks(
 /** After a void: gives back the coupon that the bill used, and withdraws the unused perks of the ranks lost. */
 export async function settleGrantsAfterVoid(
   tx: Transaction,
+  { catalog }: Context,
   { memberId, from, to }: RankChange,
   usedCode: string | undefined,
 ): Promise<void> {
-  for (const { code, perkOfRankId, usedAt, rankLost } of await grantsOf(tx, { memberId })) {
+  for (const { code, couponId, perkOfRankId, usedAt, rankLost } of await grantsOf(tx, { memberId })) {
     const givenBack = code === usedCode;
     const aboveRank = perkOfRankId !== null && !reachesRank(to, perkOfRankId);
     const lost = aboveRank && (reachesRank(from, perkOfRankId) || (givenBack && rankLost));
     if (lost && (givenBack || usedAt === null)) deleteGrant(tx, { code });
     else if (lost) markRankLost(tx, { code });
-    else if (givenBack) setUsedAt(tx, { code, usedAt: null });
+    else if (givenBack) {
+      setUsedAt(tx, { code, usedAt: null });
+      // It may have become a perk since, which its use then kept the member from being given.
+      const rank = catalog.ranks.find(({ perkCouponIds }) => perkCouponIds.includes(couponId));
+      if (!perkOfRankId && rank && reachesRank(to, rank.id)) markAsPerk(tx, { code, rankId: rank.id });
+    }
   }
 }

@@ -5,7 +5,7 @@ import type { DataProvider, GetListParams, GetListResult, RaRecord } from 'react
 import { useParams } from 'react-router';
 import { api } from '../api';
 
-/** For the calls that go through every branch or every member. */
+/** For the calls that go through every branch. */
 export const LONG_CALL = { timeoutMs: 120_000 };
 
 async function listBranches(): Promise<RaRecord[]> {

@@ -6,7 +6,7 @@ type Person = Pick<Member, 'displayName' | 'phone' | 'birthDate'>;
 const MASK = '***';
 const ADDRESS = /[!-~！-～]+[@＠][!-~！-～]+/g;
 const DATE = /[0-9０-９][0-9０-９\-－ー−‐/／.年月]{5,}[0-9０-９]日?/g;
-const GAP = '[\\s\\-－ー−‐()（）]{0,2}';
+const GAP = '[\\s\\-－ー−‐-―─()（）.．/／・]{0,3}';
 
 function anyWidth(digits: string): string {
   return [...digits].map((digit) => `[${digit}${'０１２３４５６７８９'[Number(digit)]}]`).join(GAP);

@@ -5,7 +5,6 @@ import { api } from '../../api';
 import { FigureTiles } from '../../components/FigureTiles';
 import { Loaded } from '../../components/Loaded';
 import { useLanguage } from '../../i18n';
-import { LONG_CALL } from '../data';
 import { PlainTable } from '../parts/PlainTable';
 import { Screen } from '../parts/Screen';
 import { useWords } from '../wording';
@@ -15,8 +14,7 @@ export function OutstandingScreen(): ReactNode {
   const months = new Intl.DateTimeFormat(useLanguage(), { year: 'numeric', month: 'long', timeZone: 'UTC' });
   const query = useQuery({
     queryKey: ['outstanding'],
-    queryFn: () => api('GET /office/points-outstanding', LONG_CALL),
-    refetchOnWindowFocus: false,
+    queryFn: () => api('GET /office/points-outstanding'),
   });
   return (
     <Screen title={t('screens.points')} hint={t('points.hint')}>
