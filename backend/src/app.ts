@@ -3,6 +3,7 @@ import { invalid, Refusal } from '@karaoke/domain/refusal';
 import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { accountHandlers } from './account/routes';
 import { admitter } from './auth/admit';
 import { authHandlers } from './auth/routes';
@@ -61,7 +62,10 @@ export async function buildApp(
     frameworkErrors: handleError,
     ...options,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  // The schema of the headers only documents the idempotency key, which the route checks by itself.
+  app.setValidatorCompiler<ZodType>((part) =>
+    part.httpPart === 'headers' ? () => true : validatorCompiler(part),
+  );
   // Handlers are typed from the contract, and the tests check every answer against it.
   app.setSerializerCompiler(() => JSON.stringify);
   app.setErrorHandler(handleError);

@@ -45,8 +45,13 @@ export function minuteOfDay(at: Instant): number {
   return Math.floor(((at + OFFSET_MS) % DAY_MS) / MINUTE_MS);
 }
 
+/** Pricing a bill reads hundreds of times of day, and this is several times as quick as `Number`. */
+function digitAt(text: string, index: number): number {
+  return text.charCodeAt(index) - '0'.charCodeAt(0);
+}
+
 export function minutesOf(time: TimeOfDay): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return digitAt(time, 0) * 600 + digitAt(time, 1) * 60 + digitAt(time, 3) * 10 + digitAt(time, 4);
 }
 
 /** The length of a span that runs into the next day when it ends at or before its start. */

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { serialize } from 'pg-protocol';
 import { KEPT_AS_TEXT, type Outcome, type Statement } from './database';
 
 type Parser = (text: string) => unknown;
@@ -14,9 +15,8 @@ interface Entry extends Completion {
   reject(error: unknown): void;
 }
 
-/** pg's types leave out its `utils`, and ask for a `more` argument that it has dropped. */
+/** pg's types leave out its `utils`. */
 const { prepareValue } = (pg as unknown as { utils: { prepareValue(value: unknown): string | null } }).utils;
-type Messages = Record<'close' | 'parse' | 'bind' | 'describe' | 'execute', (message?: object) => void>;
 
 /** The statements that each connection has prepared, by name, with the parsers of their columns. */
 const preparedByConnection = new WeakMap<pg.Connection, Map<string, Parser[]>>();
@@ -50,25 +50,25 @@ export class Batch extends pg.Query {
   }
 
   override submit = (connection: pg.Connection): void => {
-    const messages = connection as unknown as Messages;
     this.prepared = preparedByConnection.get(connection) ?? this.prepared;
     preparedByConnection.set(connection, this.prepared);
-    connection.stream.cork();
+    const messages: Buffer[] = [];
     for (const entry of this.entries) {
       const { name, text } = entry.statement;
       const parsers = this.prepared.get(name);
       if (parsers) entry.parsers = parsers;
       else {
         // It may exist without our knowing, if it failed at its first run or that run is still under way.
-        messages.close({ type: 'S', name });
-        messages.parse({ name, text });
-        messages.describe({ type: 'S', name });
+        messages.push(
+          serialize.close({ type: 'S', name }),
+          serialize.parse({ name, text }),
+          serialize.describe({ type: 'S', name }),
+        );
       }
-      messages.bind({ statement: name, values: entry.values });
-      messages.execute();
+      messages.push(serialize.bind({ statement: name, values: entry.values }), serialize.execute());
     }
-    connection.sync();
-    connection.stream.uncork();
+    messages.push(serialize.sync());
+    if (connection.stream.writable) connection.stream.write(Buffer.concat(messages));
   };
 
   // pg's client calls the methods below with the server's messages.

@@ -2,9 +2,14 @@ import { type Instant, toIso } from '@karaoke/domain/time';
 import { type Param, sql } from 'drizzle-orm';
 import { customType, type PgCustomColumnBuilder, type ConvertCustomConfig } from 'drizzle-orm/pg-core';
 
+/** A write stores the same moment in most of its rows. */
+let last = { at: 0, text: toIso(0) };
+
 // Drizzle hands a prepared statement's nulls to `toDriver` too.
 function toTimestamp(at: Instant | null): string | null {
-  return at === null ? null : toIso(at);
+  if (at === null) return null;
+  if (at !== last.at) last = { at, text: toIso(at) };
+  return last.text;
 }
 
 export const instant = customType<{ data: Instant; driverData: string | null }>({

@@ -54,6 +54,20 @@ test("a read that fails takes no other request's read with it, and works the nex
   expect(await divide(db, { by: 4 })).toEqual({ share: 3 });
 });
 
+test('of inserts that arrive together, each is stored once or fails by itself', async () => {
+  const offer = queryOne((orm, $: { id: number }) =>
+    orm.insert(songs).values({ id: $.id }).onConflictDoNothing().returning({ id: songs.id }),
+  );
+  const offerAll = (ids: number[]) => Promise.allSettled(ids.map((id) => offer(db, { id })));
+  expect(await offerAll([1, 1])).toMatchObject([{ value: { id: 1 } }, { value: undefined }]);
+  expect(await offerAll([2, 2 ** 40, 3])).toMatchObject([
+    { value: { id: 2 } },
+    { reason: { code: '22003' } },
+    { value: { id: 3 } },
+  ]);
+  expect(await db.orm.$count(songs)).toBe(3);
+});
+
 test('whatever a transaction asks next sees the writes that it has queued', async () => {
   const seen = await db.transaction(async (tx) => {
     addSong(tx, SONG);

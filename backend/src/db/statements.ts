@@ -39,6 +39,16 @@ function compile({ sql: text, params }: Query): (args: object) => Statement {
   return (args) => ({ name, text, values: fillers.map((fill) => fill(args as Values)) });
 }
 
+function reading<Args extends object, Rows, Result>(
+  build: (orm: Orm, $: Args) => { prepare(name: string): Prepared<Rows> },
+  pick: (rows: Rows) => Result,
+): (db: Queryable, args: Args) => Promise<Result> {
+  const prepared = build(OFFLINE_ORM, PLACEHOLDERS as Args).prepare('');
+  const statementFor = compile(prepared.getQuery());
+  const read = rowReader(prepared as Selection);
+  return async (db, args) => pick((await db.run(statementFor(args))).rows.map(read) as Rows);
+}
+
 /**
  * A statement whose rows are awaited. In a transaction, those awaited together with `Promise.all` travel
  * together, in order.
@@ -46,18 +56,14 @@ function compile({ sql: text, params }: Query): (args: object) => Statement {
 export function query<Args extends object, Rows>(
   build: (orm: Orm, $: Args) => { prepare(name: string): Prepared<Rows> },
 ): (db: Queryable, args: Args) => Promise<Rows> {
-  const prepared = build(OFFLINE_ORM, PLACEHOLDERS as Args).prepare('');
-  const statementFor = compile(prepared.getQuery());
-  const read = rowReader(prepared as Selection);
-  return async (db, args) => (await db.run(statementFor(args))).rows.map(read) as Rows;
+  return reading(build, (rows) => rows);
 }
 
 /** A query that finds one row or none. */
 export function queryOne<Args extends object, Row>(
   build: (orm: Orm, $: Args) => { prepare(name: string): Prepared<Row[]> },
 ): (db: Queryable, args: Args) => Promise<Row | undefined> {
-  const run = query(build);
-  return async (db, args) => (await run(db, args))[0];
+  return reading(build, (rows) => rows[0]);
 }
 
 /** A write that is queued, and travels with the next query or with the commit. */

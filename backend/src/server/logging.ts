@@ -27,7 +27,7 @@ function describeError(error: unknown): Record<string, unknown> {
 }
 
 /** Lines are written together, at least ten times a second and at exit, and no request waits for its own. */
-const BUFFERED = { sync: false, minLength: 8192, periodicFlush: 100 };
+const BUFFERED = { sync: false, minLength: 2048, periodicFlush: 100 };
 
 /** JSON lines with no token, code or personal data. */
 export function createLogger(
