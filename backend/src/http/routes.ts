@@ -26,7 +26,7 @@ function keyedRequest(
 ): KeyedRequest | undefined {
   const key = request.headers['idempotency-key'];
   if (!key && route.idempotencyKey === 'required')
-    throw invalid('Idempotency-Key', 'this header is required');
+    throw invalid('idempotency-key', 'this header is required');
   if (!key || !route.idempotencyKey) return undefined;
   if (key.length > MAX_KEY_LENGTH)
     throw invalid('Idempotency-Key', `can be at most ${MAX_KEY_LENGTH} characters`);
