@@ -1,15 +1,15 @@
 /** An API process for the race tests: the real app, with a clock that the test sets. */
-import pg from 'pg';
 import { buildApp } from '../../app';
+import { Batch } from '../../db/batch';
 import { openPostgres } from '../../db/postgres';
 import { runScheduledWork } from '../../jobs';
 
-/** For the control: the driver sends every statement without its row lock. */
+/** For the control: every prepared statement is sent without its row lock. */
 function dropRowLocks() {
-  const { parse } = pg.Connection.prototype;
-  pg.Connection.prototype.parse = function (this: pg.Connection, statement, more) {
+  const { add } = Batch.prototype;
+  Batch.prototype.add = function (this: Batch, statement) {
     const text = statement.text.replace(/ for no key update( of \S+)?/, '');
-    parse.call(this, { ...statement, text }, more);
+    return add.call(this, { ...statement, text });
   };
 }
 
