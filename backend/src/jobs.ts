@@ -20,7 +20,7 @@ const JOBS = [
 ];
 
 /**
- * Housekeeping. Safe in any number of processes at once, and no answer of the API waits for it.
+ * Housekeeping. Safe in any number of processes at once, and no answer of the API depends on it.
  * Every job has its turn, and the failures are thrown together at the end.
  */
 export async function runScheduledWork({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {

@@ -21,8 +21,9 @@ function isOpenToRank(coupon: Coupon, rankId: RankId): boolean {
   return coupon.rankOnly === null || reachesRank(rankId, coupon.rankOnly);
 }
 
-function isPerk(coupon: Coupon, ranks: readonly RankRule[]): boolean {
-  return ranks.some((rank) => rank.perkCouponIds.includes(coupon.id));
+/** The first of these ranks that has the coupon as a perk. */
+export function perkRankOf(couponId: string, ranks: readonly RankRule[]): RankRule | undefined {
+  return ranks.find((rank) => rank.perkCouponIds.includes(couponId));
 }
 
 /** The coupons that are no rank's perk, once their window has begun, for a member of this rank. */
@@ -33,7 +34,7 @@ export function generalCoupons(
   today: IsoDate,
 ): Coupon[] {
   return coupons.filter(
-    (coupon) => !isPerk(coupon, ranks) && coupon.validFrom <= today && isOpenToRank(coupon, rankId),
+    (coupon) => !perkRankOf(coupon.id, ranks) && coupon.validFrom <= today && isOpenToRank(coupon, rankId),
   );
 }
 
@@ -49,7 +50,7 @@ export function couponObstacle(
   if (visit.today > coupon.validTo) return 'expired';
   if (coupon.branchIds !== 'all' && !coupon.branchIds.includes(visit.branchId)) return 'other_branch';
   if (grant.perkOfRankId !== null) return null;
-  if (isPerk(coupon, ranks)) return 'withdrawn';
+  if (perkRankOf(coupon.id, ranks)) return 'withdrawn';
   return isOpenToRank(coupon, visit.rankId) ? null : 'rank_too_low';
 }
 

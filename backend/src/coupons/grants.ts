@@ -1,5 +1,5 @@
 import type { Coupon } from '@karaoke/domain/contract';
-import { perksToGrant } from '@karaoke/domain/coupon';
+import { perkRankOf, perksToGrant } from '@karaoke/domain/coupon';
 import { CODE_DIGITS } from '@karaoke/domain/limits';
 import { ranksBetween, reachesRank } from '@karaoke/domain/rank';
 import { dateOf, type Instant } from '@karaoke/domain/time';
@@ -98,7 +98,7 @@ export async function settleGrantsAfterVoid(
     else if (givenBack) {
       setUsedAt(tx, { code, usedAt: null });
       // It may have become a perk since, which its use then kept the member from being given.
-      const rank = catalog.ranks.find(({ perkCouponIds }) => perkCouponIds.includes(couponId));
+      const rank = perkRankOf(couponId, catalog.ranks);
       if (!perkOfRankId && rank && reachesRank(to, rank.id)) markAsPerk(tx, { code, rankId: rank.id });
     }
   }

@@ -1,4 +1,5 @@
 import type { Coupon } from '@karaoke/domain/contract';
+import { perkRankOf } from '@karaoke/domain/coupon';
 import { couponFaults, refusalOf, refuseFaults } from '@karaoke/domain/office/faults';
 import { eq } from 'drizzle-orm';
 import { branches, coupons, ranks } from '../catalog/tables';
@@ -21,8 +22,8 @@ export function deleteCoupon(desk: Desk, id: string): Promise<void> {
   return remove(desk, editableCoupon(id), async ({ orm }) => {
     await orm.select({ id: coupons.id }).from(coupons).where(eq(coupons.id, id)).for('update');
     const [grant] = await orm.select().from(couponGrants).where(eq(couponGrants.couponId, id)).limit(1);
-    const isPerk = (await orm.select().from(ranks)).some(({ perkCouponIds }) => perkCouponIds.includes(id));
-    if (grant || isPerk) throw refusalOf([{ kind: 'coupon_in_use' }]);
+    const perkRank = perkRankOf(id, await orm.select().from(ranks));
+    if (grant || perkRank) throw refusalOf([{ kind: 'coupon_in_use' }]);
     await orm.delete(coupons).where(eq(coupons.id, id));
   });
 }
